@@ -65,6 +65,10 @@ export function startRepeat(
   return { unit, interval, weekdays, anchorMs, occurrenceMs: anchorMs };
 }
 
+export function getOccurrenceDueAtMs(repeat: Repeat, zone: TimeZone): number {
+  return toEpochMs(repeat.occurrenceMs, getSeriesZone(repeat, zone));
+}
+
 /** Lists the wall times that fall in the period `periodIndex` intervals after the anchor. */
 function listPeriodTimes(repeat: Repeat, periodIndex: number): number[] {
   const { unit, interval, weekdays, anchorMs } = repeat;

@@ -27,6 +27,8 @@ export interface Preferences {
 export interface Settings extends Preferences {
   calendarTarget: 'appCalendar' | 'chosen';
   chosenCalendarId: string | null;
+  /** Android reuses calendar ids after a reset, so the account must match too. */
+  chosenCalendarAccount: string | null;
   appCalendarId: string | null;
   /** ISO instant at which the user last answered a permission prompt. */
   lastPermissionCheck: string | null;
@@ -44,6 +46,7 @@ export const DEFAULT_SETTINGS: Settings = {
   accent: 'emerald',
   calendarTarget: 'appCalendar',
   chosenCalendarId: null,
+  chosenCalendarAccount: null,
   appCalendarId: null,
   lastPermissionCheck: null,
   lastExportAt: null,

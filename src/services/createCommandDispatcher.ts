@@ -1,5 +1,6 @@
 import { parseCommand, type Command } from '../domain/command';
 import { createSerialQueue } from '../utils/createSerialQueue';
+import { withTimeout } from '../utils/withTimeout';
 import type { CommandQueue } from './CommandQueue';
 import type { ReminderActionHandler } from './ReminderScheduler';
 import type { VoiceRequestHandler } from './ShortcutService';
@@ -37,7 +38,7 @@ export function createCommandDispatcher(
   let voiceHandler: VoiceRequestHandler | null = null;
 
   async function readCommands(): Promise<Command[]> {
-    const texts = await queue.readCommands();
+    const texts = await withTimeout(queue.readCommands());
     return texts.flatMap(text => parseCommand(text) ?? []);
   }
 
@@ -76,7 +77,7 @@ export function createCommandDispatcher(
     }
     for (const { commandId } of commands) {
       if (repliesByCommandId.has(commandId)) {
-        await queue.removeCommand(commandId);
+        await withTimeout(queue.removeCommand(commandId));
         repliesByCommandId.delete(commandId);
       }
     }

@@ -1,0 +1,54 @@
+import {
+  getLocalHourMs,
+  getNextMidnightMs,
+  type TimeContext,
+} from './localTime';
+import type { Todo } from './todo';
+import { countDoneSince, countDueBefore, type TodoLists } from './todoLists';
+
+export type SectionName = 'overdue' | 'today' | 'upcoming' | 'done';
+
+export interface Section {
+  name: SectionName;
+  todos: readonly Todo[];
+}
+
+export interface DaySummary {
+  nextTodo: Todo | undefined;
+  overdueCount: number;
+  doneTodayCount: number;
+  /** Done today, overdue, and still due today. */
+  totalTodayCount: number;
+}
+
+/** Lists the sections that hold a to-do, in display order. */
+export function listSections(
+  { open, done }: TodoLists,
+  { nowMs, zone }: TimeContext,
+): Section[] {
+  const todayIndex = countDueBefore(open, nowMs);
+  const upcomingIndex = countDueBefore(open, getNextMidnightMs(nowMs, zone));
+  const sections: Section[] = [
+    { name: 'overdue', todos: open.slice(0, todayIndex) },
+    { name: 'today', todos: open.slice(todayIndex, upcomingIndex) },
+    { name: 'upcoming', todos: open.slice(upcomingIndex) },
+    { name: 'done', todos: done },
+  ];
+  return sections.filter(section => section.todos.length > 0);
+}
+
+export function summarizeDay(
+  { open, done }: TodoLists,
+  { nowMs, zone }: TimeContext,
+): DaySummary {
+  const dayStartMs = getLocalHourMs(nowMs, zone, { dayOffset: 0, hour: 0 });
+  const overdueCount = countDueBefore(open, nowMs);
+  const doneTodayCount = countDoneSince(done, dayStartMs);
+  return {
+    nextTodo: open[overdueCount],
+    overdueCount,
+    doneTodayCount,
+    totalTodayCount:
+      doneTodayCount + countDueBefore(open, getNextMidnightMs(nowMs, zone)),
+  };
+}

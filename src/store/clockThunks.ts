@@ -1,0 +1,37 @@
+import type { TimeContext } from '../domain/localTime';
+import { countDueBy } from '../domain/todoLists';
+import type { Clock } from '../services/Clock';
+import type { AppThunk } from './createStore';
+import { selectTodoLists } from './selectors';
+import { clockRead } from './systemSlice';
+
+export function readTime(clock: Clock): TimeContext {
+  return {
+    nowMs: clock.getCurrentEpochMs(),
+    zone: clock,
+    is24Hour: clock.is24HourFormat(),
+  };
+}
+
+export function refreshClock(): AppThunk<void> {
+  return (dispatch, _getState, { services }) => {
+    const { nowMs, is24Hour } = readTime(services.clock);
+    dispatch(clockRead({ nowMs, is24Hour }));
+  };
+}
+
+/** Reads the clock, and refills the pending reminders if one may have fired. */
+export function tickClock(): AppThunk<void> {
+  return (dispatch, getState, { runSync }) => {
+    const previousMs = getState().system.clock.nowMs;
+    dispatch(refreshClock());
+    const { open } = selectTodoLists(getState());
+    const dueCount = countDueBy(open, getState().system.clock.nowMs);
+    const hasExtraReminders = open
+      .slice(0, dueCount)
+      .some(todo => todo.repeat || todo.realertIntervalMinutes);
+    if (hasExtraReminders || dueCount !== countDueBy(open, previousMs)) {
+      void runSync();
+    }
+  };
+}

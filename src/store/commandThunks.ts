@@ -1,0 +1,149 @@
+/** The handlers for notification actions, voice and shortcuts. They need no mounted screen. */
+import { v4 as createUuid } from 'uuid';
+import type { VoiceRequest } from '../domain/command';
+import { getDefaultDueAtMs } from '../domain/dueTimes';
+import {
+  getTodoUrl,
+  parseLaunchRequest,
+  type LaunchRequest,
+} from '../domain/launch';
+import { TEST_REMINDER_ID, type ReminderActionEvent } from '../domain/reminder';
+import { applyReminderAction } from '../domain/reminderActions';
+import { loadTimePhraseParser } from '../domain/loadTimePhraseParser';
+import { isTodo } from '../domain/todo';
+import { createTodo } from '../domain/todoChanges';
+import { isValidText } from '../domain/todoText';
+import {
+  BLANK_TEXT_REPLY,
+  formatVoiceReply,
+  LONG_TEXT_REPLY,
+} from '../domain/voiceReply';
+import { readTime, refreshClock } from './clockThunks';
+import type { AppThunk } from './createStore';
+import { refreshPermissions } from './permissionThunks';
+import { selectPermissions, selectSettings } from './selectors';
+import { launchTargetChanged } from './systemSlice';
+import { applyDefaults, type NewTodoFields } from './todoThunks';
+
+export function handleLaunchRequest(request: LaunchRequest): AppThunk<void> {
+  return dispatch => {
+    const target = parseLaunchRequest(request);
+    const isTestReminder =
+      target.screen === 'edit' && target.todoId === TEST_REMINDER_ID;
+    dispatch(refreshClock());
+    if (!isTestReminder) {
+      dispatch(launchTargetChanged(target));
+    }
+  };
+}
+
+export function handleReminderAction(event: ReminderActionEvent): AppThunk {
+  return async (dispatch, _getState, { services, repository }) => {
+    const { action, todoId } = event;
+    if (action === 'open') {
+      const url = getTodoUrl(todoId);
+      dispatch(handleLaunchRequest({ url, sharedText: '', source: 'widget' }));
+      return;
+    }
+    await repository.writeRecords(() =>
+      applyReminderAction(
+        repository.getRecord(todoId),
+        event,
+        createUuid(),
+        readTime(services.clock),
+      ),
+    );
+    dispatch(refreshClock());
+  };
+}
+
+function getSpokenFields({
+  text,
+  tappedAt,
+}: VoiceRequest): AppThunk<Promise<NewTodoFields>> {
+  return async (_dispatch, getState, { services: { clock } }) => {
+    const parseTimePhrase = selectSettings(getState()).isTimePhraseEnabled
+      ? await loadTimePhraseParser()
+      : null;
+    const phrase = parseTimePhrase?.(text, tappedAt, clock);
+    if (!phrase) {
+      return { text, dueAtMs: getDefaultDueAtMs(clock.getCurrentEpochMs()) };
+    }
+    const { remainingText, dueAtMs, repeatRule } = phrase;
+    return { text: remainingText, dueAtMs, repeatRule };
+  };
+}
+
+/** Resolves to the spoken reply. The command's id becomes the to-do's, so a replay adds nothing. */
+export function handleVoiceRequest(
+  request: VoiceRequest,
+): AppThunk<Promise<string>> {
+  return async (dispatch, getState, { services, repository }) => {
+    const { commandId, text } = request;
+    if (!isValidText(text)) {
+      // Text that is too long waits in Quick Add, where it can be shortened.
+      const prefillText = text.trim() || null;
+      dispatch(
+        launchTargetChanged({
+          screen: 'quickAdd',
+          source: 'voice',
+          prefillText,
+        }),
+      );
+      return prefillText ? LONG_TEXT_REPLY : BLANK_TEXT_REPLY;
+    }
+    await repository.load();
+    const fields = applyDefaults(
+      await dispatch(getSpokenFields(request)),
+      selectSettings(getState()),
+    );
+    await repository.writeRecords(() =>
+      repository.getRecord(commandId)
+        ? []
+        : [createTodo(commandId, fields, readTime(services.clock))],
+    );
+    dispatch(refreshClock());
+    await dispatch(refreshPermissions());
+    const record = repository.getRecord(commandId);
+    return formatVoiceReply(
+      isTodo(record) ? Date.parse(record.dueAt) : fields.dueAtMs,
+      selectPermissions(getState()).notifications === 'granted',
+      readTime(services.clock),
+    );
+  };
+}
+
+/** Loads if necessary, applies the queued commands, and syncs. Never rejects. */
+export function processCommands(): AppThunk {
+  return async (_dispatch, _getState, { services, repository, runSync }) => {
+    // After a failed load the commands still get their replies, and stay queued.
+    await repository
+      .load()
+      .catch(error => console.warn('Loading failed', error));
+    try {
+      await services.commandDispatcher.dispatchCommands(runSync);
+    } catch (error) {
+      console.warn('The command queue failed', error);
+      await runSync();
+    }
+  };
+}
+
+/** Catches up with the phone at launch, on foreground and in the background. Never rejects. */
+export function refreshApp(): AppThunk {
+  return async dispatch => {
+    dispatch(refreshClock());
+    await Promise.all([
+      dispatch(processCommands()),
+      dispatch(refreshPermissions()),
+    ]);
+  };
+}
+
+/** Waits for sync first, because Android may suspend the process once it is in the background. */
+export function returnToPreviousApp(message: string): AppThunk {
+  return async (_dispatch, _getState, { services, runSync }) => {
+    await runSync();
+    services.shortcuts.returnToPreviousApp(message);
+  };
+}
