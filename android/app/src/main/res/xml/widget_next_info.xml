@@ -1,0 +1,13 @@
+<appwidget-provider xmlns:android="http://schemas.android.com/apk/res/android"
+    android:description="@string/widget_next_description"
+    android:initialKeyguardLayout="@layout/widget_next"
+    android:initialLayout="@layout/widget_next"
+    android:minHeight="40dp"
+    android:minWidth="180dp"
+    android:resizeMode="horizontal"
+    android:targetCellHeight="1"
+    android:targetCellWidth="3"
+    android:previewImage="@drawable/widget_next_preview"
+    android:previewLayout="@layout/widget_next_preview"
+    android:updatePeriodMillis="0"
+    android:widgetCategory="home_screen|keyguard" />
