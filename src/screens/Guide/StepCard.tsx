@@ -1,0 +1,56 @@
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import type { GuideStep } from '../../guides/Guide';
+import { isActionSupported } from '../../guides/isActionSupported';
+import { usePhone } from '../../hooks/usePhone';
+import { GuideActionButton } from './GuideActionButton';
+import { QuickAddIconSwitch } from './QuickAddIconSwitch';
+import { useStyles } from './StepCard.styles';
+
+interface StepCardProps {
+  step: GuideStep;
+  stepNumber: number;
+}
+
+export function StepCard({ step, stepNumber }: StepCardProps) {
+  const styles = useStyles();
+  const { shortcutInstaller } = usePhone();
+  return (
+    <View style={styles.card}>
+      <View style={styles.heading}>
+        <View aria-hidden style={styles.number}>
+          <AppText
+            variant="button"
+            color="onAccentStrong"
+            allowFontScaling={false}
+            style={styles.numberText}
+          >
+            {stepNumber}
+          </AppText>
+        </View>
+        <View style={styles.texts}>
+          <AppText
+            role="heading"
+            aria-label={`Step ${stepNumber}: ${step.instruction}`}
+            variant="row"
+          >
+            {step.instruction}
+          </AppText>
+          {step.detail !== undefined && (
+            <AppText variant="metadata" color="textMuted">
+              {step.detail}
+            </AppText>
+          )}
+        </View>
+      </View>
+      {step.hasQuickAddIconSwitch && (
+        <View style={styles.switchRow}>
+          <QuickAddIconSwitch />
+        </View>
+      )}
+      {step.action && isActionSupported(step.action, shortcutInstaller) && (
+        <GuideActionButton action={step.action} variant="tinted" />
+      )}
+    </View>
+  );
+}
