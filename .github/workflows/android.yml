@@ -43,7 +43,7 @@ jobs:
           base64 --decode <<< "$KEYSTORE_BASE64" > "$RUNNER_TEMP/release.keystore"
           echo "JOTBELL_KEYSTORE_PATH=$RUNNER_TEMP/release.keystore" >> "$GITHUB_ENV"
 
-      # The x86 architectures serve only emulators, and would double the build time.
+      # The x86 architectures are left out, because phones use Arm.
       - name: Build the release APK
         working-directory: android
         env:
