@@ -1,0 +1,71 @@
+import type { LucideIcon } from 'lucide-react-native';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { TONES, type Tone } from '../theme/colors';
+import { useTheme } from '../theme/ThemeContext';
+import { AppText } from './AppText';
+import { styles } from './Banner.styles';
+import { Icon } from './Icon';
+import { TextButton } from './TextButton';
+
+interface BannerProps {
+  icon: LucideIcon;
+  title: string;
+  message: string;
+  tone?: Tone;
+  action?: { label: string; onPress: () => void };
+}
+
+/** A lasting condition, with its fix. */
+export function Banner({
+  icon,
+  title,
+  message,
+  tone = 'warning',
+  action,
+}: BannerProps) {
+  const { colors } = useTheme();
+  const { background, content } = TONES[tone];
+  return (
+    <View style={[styles.banner, { backgroundColor: colors[background] }]}>
+      <Icon icon={icon} color={content} size={22} />
+      <View style={styles.content}>
+        <View style={styles.texts}>
+          <AppText variant="row" color={content}>
+            {title}
+          </AppText>
+          <AppText variant="metadata" color={content}>
+            {message}
+          </AppText>
+        </View>
+        {action && <TextButton {...action} color={content} />}
+      </View>
+    </View>
+  );
+}
+
+interface NoticeProps {
+  message: string;
+  tone: 'warning' | 'danger';
+}
+
+/** A one-line warning or error beside a field. It is announced when it appears. */
+export function Notice({ message, tone }: NoticeProps) {
+  const { colors } = useTheme();
+  const { background, content } = TONES[tone];
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+  return (
+    <View
+      role="alert"
+      style={[styles.notice, { backgroundColor: colors[background] }]}
+    >
+      <Icon icon={TriangleAlert} color={content} size={16} />
+      <AppText variant="control" color={content} style={styles.noticeText}>
+        {message}
+      </AppText>
+    </View>
+  );
+}

@@ -1,0 +1,28 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ColorName } from '../theme/colors';
+import { useTheme } from '../theme/ThemeContext';
+
+interface IconProps {
+  icon: LucideIcon;
+  color: ColorName;
+  size?: number;
+  strokeWidth?: number;
+}
+
+/** A decorative icon. The control around it carries the accessibility label. */
+export function Icon({
+  icon: Glyph,
+  color,
+  size = 20,
+  strokeWidth = 2,
+}: IconProps) {
+  const { colors } = useTheme();
+  return (
+    <Glyph
+      aria-hidden
+      color={colors[color]}
+      size={size}
+      strokeWidth={strokeWidth}
+    />
+  );
+}

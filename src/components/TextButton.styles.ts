@@ -1,0 +1,13 @@
+import { StyleSheet } from 'react-native';
+import { MIN_TOUCH_SIZE, SPACING } from '../theme/metrics';
+
+export const styles = StyleSheet.create({
+  button: {
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.xs,
+  },
+  label: { fontSize: 14 },
+});

@@ -1,0 +1,10 @@
+export type GuideId =
+  | 'actionButton'
+  | 'backTap'
+  | 'controlCenter'
+  | 'lockButton'
+  | 'voice'
+  | 'homeWidget'
+  | 'lockWidget'
+  | 'googleCalendar'
+  | 'timeTree';

@@ -1,0 +1,49 @@
+import {
+  errorCodes,
+  isErrorWithCode,
+  pick,
+  saveDocuments,
+} from '@react-native-documents/picker';
+import { Dirs, FileSystem } from 'react-native-file-access';
+import type { BackupFileService } from '../services/BackupFileService';
+
+function rethrowUnlessCancelled(error: unknown): 'cancelled' {
+  if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
+    return 'cancelled';
+  }
+  throw error;
+}
+
+export const backupFiles: BackupFileService = {
+  async saveFile(fileName, text) {
+    const path = `${Dirs.CacheDir}/${fileName}`;
+    await FileSystem.writeFile(path, text);
+    try {
+      const [{ error }] = await saveDocuments({
+        sourceUris: [encodeURI(`file://${path}`)],
+        fileName,
+        mimeType: 'application/json',
+        copy: true,
+      });
+      if (error) {
+        throw new Error(`saveDocuments failed for ${fileName}: ${error}`);
+      }
+      return 'saved';
+    } catch (error) {
+      return rethrowUnlessCancelled(error);
+    } finally {
+      await FileSystem.unlink(path);
+    }
+  },
+
+  // No type filter: some storage providers do not report JSON files as JSON.
+  pickFile: () =>
+    pick().then(
+      ([{ uri, name, size }]) => ({
+        name: name ?? 'This file',
+        byteCount: size ?? 0,
+        readText: () => FileSystem.readFile(uri),
+      }),
+      rethrowUnlessCancelled,
+    ),
+};
