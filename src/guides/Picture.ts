@@ -9,15 +9,12 @@ export type AppIconName =
   | 'display'
   | 'flashlight'
   | 'jotbell'
-  | 'lock'
   | 'mail'
-  | 'messages'
   | 'music'
   | 'quickAdd'
   | 'settings'
   | 'siri'
   | 'speak'
-  | 'touch'
   | 'widgets';
 
 export interface PictureRow {

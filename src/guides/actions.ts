@@ -8,7 +8,7 @@ export const OPEN_IOS_SETTINGS: GuideAction = {
 };
 
 export const IOS_SETTINGS_DETAIL =
-  'If Settings opens on Jotbell’s page, go back to the main list.';
+  "If Settings opens on Jotbell's page, go back to the main list.";
 
 export const OPEN_ANDROID_SETTINGS: GuideAction = {
   kind: 'openLink',

@@ -18,8 +18,8 @@ const CREATE_CALENDAR_STEP: GuideStep = {
 };
 
 const REMOVE_NOTIFICATIONS_STEP: GuideStep = {
-  instruction: 'In that calendar’s settings, remove its event notifications',
-  detail: 'Jotbell already reminds you, so you’d get each alert twice.',
+  instruction: "In that calendar's settings, remove its event notifications",
+  detail: "Jotbell already reminds you, so you'd get each alert twice.",
   picture: {
     kind: 'webForm',
     title: 'Event notifications',
@@ -85,7 +85,7 @@ export function createTimeTreeGuide(accessStep: GuideStep): Guide {
     note: {
       title: 'Only you will see them',
       message:
-        'TimeTree shows a phone’s calendars only to their owner, not to the people you share with.',
+        "TimeTree shows a phone's calendars only to their owner, not to the people you share with.",
     },
     action: { kind: 'openTimeTree', label: 'Open TimeTree' },
     steps: [
@@ -97,7 +97,7 @@ export function createTimeTreeGuide(accessStep: GuideStep): Guide {
       {
         instruction: 'Turn on the Jotbell calendar and save',
         detail:
-          'It’s listed once you’ve saved a to-do to the calendar. If Jotbell writes to another calendar, turn on that one.',
+          "It's listed once you've saved a to-do to the calendar. If Jotbell writes to another calendar, turn on that one.",
         picture: createListPicture(
           'Calendars to show',
           { label: 'Family', control: 'checkbox' },
@@ -108,7 +108,7 @@ export function createTimeTreeGuide(accessStep: GuideStep): Guide {
       {
         instruction: 'Your to-dos appear and stay up to date',
         detail:
-          'There’s no need to import them. An import is a copy that never updates.',
+          "There's no need to import them. An import is a copy that never updates.",
         picture: { kind: 'month', scene: 'event' },
       },
     ],

@@ -3,13 +3,13 @@ import type { GuideAction } from './Guide';
 
 export function isActionSupported(
   action: GuideAction,
-  installer: ShortcutInstaller,
+  installer: ShortcutInstaller | null,
 ): boolean {
   switch (action.kind) {
     case 'addTile':
-      return installer.canAddTile();
+      return installer?.canAddTile() ?? false;
     case 'addWidget':
-      return installer.canPinWidget();
+      return installer?.canPinWidget() ?? false;
     default:
       return true;
   }

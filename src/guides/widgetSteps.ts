@@ -1,6 +1,6 @@
 import type { GuideStep } from './Guide';
 
-export const HOME_WIDGET_SUMMARY = 'See what’s next, add with one tap';
+export const HOME_WIDGET_SUMMARY = "See what's next, add with one tap";
 
 export const LOCK_WIDGET_SUMMARY = 'Your next to-do, without unlocking';
 

@@ -4,8 +4,8 @@ import { createListPicture } from '../createListPicture';
 
 export const googleCalendar = createGoogleCalendarGuide([
   {
-    instruction: 'In the Google Calendar app’s settings, tap Jotbell and turn on Sync',
-    detail: 'If it isn’t listed, tap Show more, or check that your Google account is on this phone.',
+    instruction: "In the Google Calendar app's settings, tap Jotbell and turn on Sync",
+    detail: "If it isn't listed, tap Show more, or check that your Google account is on this phone.",
     action: { kind: 'openLink', label: 'Open account settings', target: 'accountSettings' },
     picture: createListPicture(
       'Jotbell',
@@ -15,7 +15,7 @@ export const googleCalendar = createGoogleCalendarGuide([
   },
   {
     instruction: 'Under General, turn on sharing with other apps',
-    detail: 'Without it, Jotbell can’t see your Google calendars.',
+    detail: "Without it, Jotbell can't see your Google calendars.",
     picture: createListPicture(
       'General',
       { label: 'Show week number', control: 'switch' },
@@ -31,6 +31,6 @@ export const timeTree = createTimeTreeGuide({
   picture: createListPicture(
     'Calendar permission',
     { label: 'Allow', control: 'choice', isTarget: true },
-    { label: 'Don’t allow', control: 'choice' },
+    { label: "Don't allow", control: 'choice' },
   ),
 });

@@ -24,7 +24,7 @@ export const controlCenter: Guide = {
 
 export const voice: Guide = {
   title: 'Voice shortcut',
-  summary: 'Say it, and it’s saved',
+  summary: "Say it, and it's saved",
   minVersion: { value: 25, name: 'Android 7.1' },
   steps: [
     {

@@ -45,7 +45,7 @@ export const lockWidget: Guide = {
   steps: [
     {
       instruction: 'In Settings, turn on Widgets on lock screen',
-      detail: 'It’s under Display & touch, then Lock screen.',
+      detail: "It's under Display & touch, then Lock screen.",
       picture: createListPicture(
         'Lock screen',
         'Shortcuts',

@@ -3,7 +3,7 @@ import { createListPicture } from '../createListPicture';
 import type { Guide } from '../Guide';
 
 const INTENT_CHOICE_DETAIL =
-  'Add to-do asks for the text without leaving the app you’re in. For the full form, choose Open Quick Add.';
+  "Add to-do asks for the text without leaving the app you're in. For the full form, choose Open Quick Add.";
 
 export const actionButton: Guide = {
   title: 'Action button',
@@ -57,7 +57,7 @@ export const backTap: Guide = {
     },
     {
       instruction: 'Leave the text empty and tap Done',
-      detail: 'If there’s no Done button, go back. The shortcut is saved.',
+      detail: "If there's no Done button, go back. The shortcut is saved.",
       picture: { kind: 'shortcutEditor', scene: 'done' },
     },
     {
@@ -73,7 +73,7 @@ export const backTap: Guide = {
     },
     {
       instruction: 'Tap Double Tap and choose your shortcut',
-      detail: 'It’s at the end of the list, under Shortcuts.',
+      detail: "It's at the end of the list, under Shortcuts.",
       picture: createListPicture(
         'Double Tap',
         { label: 'Scroll Down', control: 'choice' },
@@ -106,7 +106,7 @@ export const voice: Guide = {
     {
       instruction: 'Say “Siri, add a to-do in Jotbell”',
       detail:
-        'If Siri doesn’t know the phrase, turn on Siri on Jotbell’s page in the Shortcuts app.',
+        "If Siri doesn't know the phrase, turn on Siri on Jotbell's page in the Shortcuts app.",
       picture: { kind: 'voice', speech: 'Add a to-do in Jotbell' },
     },
     {

@@ -11,7 +11,7 @@ export const googleCalendar = createGoogleCalendarGuide([
   },
   {
     instruction: 'Turn on Calendars for that account',
-    detail: 'If the Jotbell calendar doesn’t arrive, select it at calendar.google.com/calendar/syncselect.',
+    detail: "If the Jotbell calendar doesn't arrive, select it at calendar.google.com/calendar/syncselect.",
     picture: createListPicture(
       'Gmail',
       { label: 'Mail', icon: 'mail', control: 'switch' },

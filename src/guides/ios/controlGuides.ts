@@ -4,7 +4,7 @@ const CONTROLS_VERSION: SystemVersion = { value: 18, name: 'iOS 18' };
 
 export const CUSTOMIZE_LOCK_SCREEN_STEP: GuideStep = {
   instruction: 'Touch and hold the Lock Screen, then tap Customize',
-  detail: 'If you’re asked which screen, choose Lock Screen.',
+  detail: "If you're asked which screen, choose Lock Screen.",
   picture: { kind: 'lockScreen', scene: 'customize' },
 };
 

@@ -35,7 +35,7 @@ export function GuideScreen({ navigation, route }: RootScreenProps<'Guide'>) {
         <Banner
           icon={TriangleAlert}
           title={`Needs ${missingVersion.name} or later`}
-          message="This phone has an earlier version, so these steps won’t work on it yet."
+          message="This phone has an earlier version, so these steps won't work on it yet."
         />
       )}
       {guide.note && <Banner icon={Info} tone="neutral" {...guide.note} />}

@@ -2,12 +2,15 @@ import { useState } from 'react';
 import { Row } from '../../components/Row';
 import { Switch } from '../../components/Switch';
 import { createErrorToastHandler } from '../../hooks/toast';
-import { usePhone } from '../../hooks/usePhone';
+import type { ShortcutInstaller } from '../../services/ShortcutInstaller';
 
 const LABEL = 'Add to-do icon';
 
-export function QuickAddIconSwitch() {
-  const { shortcutInstaller } = usePhone();
+export function QuickAddIconSwitch({
+  shortcutInstaller,
+}: {
+  shortcutInstaller: ShortcutInstaller;
+}) {
   const [isEnabled, setIsEnabled] = useState(() =>
     shortcutInstaller.isQuickAddIconEnabled(),
   );
@@ -16,7 +19,7 @@ export function QuickAddIconSwitch() {
     shortcutInstaller
       .setQuickAddIconEnabled(shouldEnable)
       .then(() => setIsEnabled(shouldEnable))
-      .catch(createErrorToastHandler('Couldn’t change the icon'));
+      .catch(createErrorToastHandler("Couldn't change the icon"));
   }
 
   return (

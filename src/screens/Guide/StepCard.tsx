@@ -4,6 +4,7 @@ import type { GuideStep } from '../../guides/Guide';
 import { isActionSupported } from '../../guides/isActionSupported';
 import { usePhone } from '../../hooks/usePhone';
 import { GuideActionButton } from './GuideActionButton';
+import { StepPicture } from './pictures/StepPicture';
 import { QuickAddIconSwitch } from './QuickAddIconSwitch';
 import { useStyles } from './StepCard.styles';
 
@@ -43,9 +44,10 @@ export function StepCard({ step, stepNumber }: StepCardProps) {
           )}
         </View>
       </View>
-      {step.hasQuickAddIconSwitch && (
+      <StepPicture picture={step.picture} />
+      {step.hasQuickAddIconSwitch && shortcutInstaller && (
         <View style={styles.switchRow}>
-          <QuickAddIconSwitch />
+          <QuickAddIconSwitch shortcutInstaller={shortcutInstaller} />
         </View>
       )}
       {step.action && isActionSupported(step.action, shortcutInstaller) && (

@@ -21,7 +21,7 @@ async function openTimeTree(linkOpener: LinkOpener): Promise<void> {
   if (!(await linkOpener.openLink('timeTreeStorePage'))) {
     showToast({
       ...toast,
-      detail: 'Its store page didn’t open. Search your app store for TimeTree.',
+      detail: "Its store page didn't open. Search your app store for TimeTree.",
     });
   }
 }
@@ -35,7 +35,7 @@ export function useGuideAction(action: GuideAction): () => void {
     switch (action.kind) {
       case 'openLink':
         if (!(await linkOpener.openLink(action.target))) {
-          showManualFallback('Couldn’t open that');
+          showManualFallback("Couldn't open that");
         }
         return;
       case 'openTimeTree':
@@ -43,17 +43,17 @@ export function useGuideAction(action: GuideAction): () => void {
       case 'chooseCalendar':
         return navigation.navigate('CalendarPicker');
       case 'addTile':
-        return (await shortcutInstaller.requestAddTile())
+        return (await shortcutInstaller?.requestAddTile())
           ? showToast({ title: 'Tile added' })
           : showManualFallback('Tile not added');
       case 'addWidget':
-        if (!(await shortcutInstaller.requestPinWidget(action.widgetKind))) {
+        if (!(await shortcutInstaller?.requestPinWidget(action.widgetKind))) {
           showManualFallback('Widget not added');
         }
     }
   }
 
   return () => {
-    runAction().catch(createErrorToastHandler('That didn’t work'));
+    runAction().catch(createErrorToastHandler("That didn't work"));
   };
 }
