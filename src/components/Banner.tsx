@@ -1,7 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import {
+  AccessibilityInfo,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { TONES, type Tone } from '../theme/colors';
 import { useTheme } from '../theme/ThemeContext';
 import { AppText } from './AppText';
@@ -15,6 +20,7 @@ interface BannerProps {
   message: string;
   tone?: Tone;
   action?: { label: string; onPress: () => void };
+  style?: StyleProp<ViewStyle>;
 }
 
 /** A lasting condition, with its fix. */
@@ -24,11 +30,14 @@ export function Banner({
   message,
   tone = 'warning',
   action,
+  style,
 }: BannerProps) {
   const { colors } = useTheme();
   const { background, content } = TONES[tone];
   return (
-    <View style={[styles.banner, { backgroundColor: colors[background] }]}>
+    <View
+      style={[styles.banner, { backgroundColor: colors[background] }, style]}
+    >
       <Icon icon={icon} color={content} size={22} />
       <View style={styles.content}>
         <View style={styles.texts}>

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { SPACING } from '../theme/metrics';
 
 export const styles = StyleSheet.create({
-  touchable: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  control: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   row: {
     flexGrow: 1,
     flexShrink: 1,

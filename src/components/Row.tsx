@@ -10,6 +10,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { styles } from './Row.styles';
+import { Switch } from './Switch';
 import { Touchable } from './Touchable';
 
 interface RowProps {
@@ -62,6 +63,8 @@ function getRowLabel(...parts: (string | undefined)[]): string {
 
 interface LinkRowProps extends Omit<RowProps, 'children'> {
   value?: string;
+  /** Names what a press does, in place of the chevron. */
+  actionLabel?: string;
   /** Set for a row that opens a panel below itself. */
   isExpanded?: boolean;
   onPress: () => void;
@@ -69,16 +72,17 @@ interface LinkRowProps extends Omit<RowProps, 'children'> {
 
 export function LinkRow({
   value,
+  actionLabel,
   isExpanded,
   onPress,
   ...rowProps
 }: LinkRowProps) {
   return (
     <Touchable
-      label={getRowLabel(rowProps.title, rowProps.subtitle, value)}
+      label={getRowLabel(rowProps.title, rowProps.subtitle, value, actionLabel)}
       aria-expanded={isExpanded}
       onPress={onPress}
-      style={styles.touchable}
+      style={styles.control}
     >
       <Row {...rowProps}>
         {value !== undefined && (
@@ -87,11 +91,17 @@ export function LinkRow({
           </AppText>
         )}
       </Row>
-      <Icon
-        icon={isExpanded ? ChevronDown : ChevronRight}
-        color="textMuted"
-        size={18}
-      />
+      {actionLabel === undefined ? (
+        <Icon
+          icon={isExpanded ? ChevronDown : ChevronRight}
+          color="textMuted"
+          size={18}
+        />
+      ) : (
+        <AppText variant="control" color="accentStrong">
+          {actionLabel}
+        </AppText>
+      )}
     </Touchable>
   );
 }
@@ -112,10 +122,35 @@ export function ChoiceRow({
       label={getRowLabel(rowProps.title, rowProps.subtitle)}
       aria-checked={isSelected}
       onPress={onPress}
-      style={styles.touchable}
+      style={styles.control}
     >
       <Row {...rowProps} />
       {isSelected && <Icon icon={Check} color="accentStrong" strokeWidth={3} />}
     </Touchable>
+  );
+}
+
+interface SwitchRowProps extends RowProps {
+  isOn: boolean;
+  onChange: (isOn: boolean) => void;
+  isDisabled?: boolean;
+}
+
+export function SwitchRow({
+  isOn,
+  onChange,
+  isDisabled,
+  ...rowProps
+}: SwitchRowProps) {
+  return (
+    <View style={styles.control}>
+      <Row {...rowProps} />
+      <Switch
+        label={rowProps.title}
+        isOn={isOn}
+        onChange={onChange}
+        isDisabled={isDisabled}
+      />
+    </View>
   );
 }

@@ -22,6 +22,7 @@ interface ScrollScreenProps {
   footer?: ReactNode;
   /** On a tab, the header scrolls and the content ends above the tab bar. */
   isTab?: boolean;
+  hasScrollingHeader?: boolean;
   children: ReactNode;
 }
 
@@ -29,6 +30,7 @@ export function ScrollScreen({
   header,
   footer,
   isTab,
+  hasScrollingHeader = isTab,
   children,
 }: ScrollScreenProps) {
   const styles = useStyles();
@@ -36,7 +38,7 @@ export function ScrollScreen({
   const bottomPadding = insets.bottom + (isTab ? TAB_BAR_CLEARANCE : 0);
   return (
     <Screen>
-      {!isTab && header}
+      {!hasScrollingHeader && header}
       <ScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
@@ -44,7 +46,7 @@ export function ScrollScreen({
           !footer && { paddingBottom: bottomPadding },
         ]}
       >
-        {isTab && header}
+        {hasScrollingHeader && header}
         <View style={styles.content}>{children}</View>
       </ScrollView>
       {footer && (

@@ -71,3 +71,9 @@ export function needsCalendarSync(record: TodoRecord): boolean {
     syncedEvent.startAt !== dueAt
   );
 }
+
+export const LOCAL_ACCOUNT_LABEL = 'This phone only';
+
+export function formatAccount({ accountKind, accountName }: Calendar): string {
+  return accountKind === 'local' ? LOCAL_ACCOUNT_LABEL : accountName;
+}

@@ -1,3 +1,4 @@
+import { formatMinutes } from './formatTime';
 import { MONDAY_TO_FRIDAY, type RepeatRule, type RepeatUnit } from './repeat';
 
 /** Indexed by ISO weekday minus one. */
@@ -42,4 +43,11 @@ export function formatRepeat(rule: RepeatRule): string {
     WEEKDAY_NAMES[weekday - 1]?.slice(0, 3),
   );
   return `${formatRepeatShort(rule)} on ${dayNames.join(', ')}`;
+}
+
+/** "Off" or "Every 5 min". */
+export function formatRealertInterval(intervalMinutes: number | null): string {
+  return intervalMinutes === null
+    ? 'Off'
+    : `Every ${formatMinutes(intervalMinutes)}`;
 }

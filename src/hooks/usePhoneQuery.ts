@@ -6,11 +6,18 @@ import { useAppDispatch, useAppSelector } from './useStore';
 type QueryResult<T> =
   { status: 'loading' } | { status: 'failed' } | { status: 'ready'; value: T };
 
+export interface PhoneQuery<T> {
+  result: QueryResult<T>;
+  reload: () => void;
+}
+
 /**
  * Reads state that the phone owns. It reads again on foreground and when a
  * permission or setting changes. `createThunk` must be a stable function.
  */
-export function usePhoneQuery<T>(createThunk: () => AppThunk<Promise<T>>) {
+export function usePhoneQuery<T>(
+  createThunk: () => AppThunk<Promise<T>>,
+): PhoneQuery<T> {
   const dispatch = useAppDispatch();
   const { device } = usePhone();
   const permissions = useAppSelector(state => state.system.permissions);

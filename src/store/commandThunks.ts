@@ -139,11 +139,3 @@ export function refreshApp(): AppThunk {
     ]);
   };
 }
-
-/** Waits for sync first, because Android may suspend the process once it is in the background. */
-export function returnToPreviousApp(message: string): AppThunk {
-  return async (_dispatch, _getState, { services, runSync }) => {
-    await runSync();
-    services.shortcuts.returnToPreviousApp(message);
-  };
-}

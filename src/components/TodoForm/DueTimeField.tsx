@@ -1,0 +1,125 @@
+import Bell from 'lucide-react-native/icons/bell';
+import { useState, type ReactNode } from 'react';
+import { Keyboard, View } from 'react-native';
+import { FORM_PRESETS, PRESET_LABELS } from '../../domain/dueTimes';
+import { MINUTE_MS } from '../../domain/durations';
+import {
+  formatDate,
+  formatDayAndTime,
+  formatRelativeTime,
+  getDayOffset,
+} from '../../domain/formatTime';
+import {
+  toEpochMs,
+  toWallTime,
+  type TimeContext,
+} from '../../domain/localTime';
+import { usePhone } from '../../hooks/usePhone';
+import { useTime } from '../../hooks/useTime';
+import type { TodoForm } from '../../hooks/useTodoForm';
+import { useTheme } from '../../theme/ThemeContext';
+import { formatCount } from '../../utils/formatCount';
+import { Notice } from '../Banner';
+import { Chip, ChipRow } from '../Chip';
+import { LinkRow } from '../Row';
+import { styles } from './DueTimeField.styles';
+
+interface DueTimeFieldProps {
+  form: TodoForm;
+  dueAtMs: number;
+  /** Added to the line below the time, such as "Daily". */
+  details?: (string | false | null)[];
+  /** A done to-do needs no warning about its time. */
+  isDone?: boolean;
+  accessory?: ReactNode;
+}
+
+/** "Today" and "Tomorrow" get their weekday here. Any other date already names it. */
+function describeDistance(
+  dueAtMs: number,
+  time: TimeContext,
+): (string | null)[] {
+  const dayOffset = getDayOffset(dueAtMs, time);
+  const dayCount = formatCount(Math.abs(dayOffset), 'day');
+  if (Math.abs(dayOffset) > 1) {
+    return [dayOffset > 0 ? `in ${dayCount}` : `${dayCount} ago`];
+  }
+  return [
+    formatDate(dueAtMs, time, 'dddd'),
+    formatRelativeTime(dueAtMs, time.nowMs),
+  ];
+}
+
+export function DueTimeField({
+  form,
+  dueAtMs,
+  details = [],
+  isDone,
+  accessory,
+}: DueTimeFieldProps) {
+  const time = useTime();
+  const { colors, isDark } = useTheme();
+  const { DateTimePicker } = usePhone();
+  // The picker keeps its own value, so a ticking default never moves its selection.
+  const [pickerWallTimeMs, setPickerWallTimeMs] = useState<number | null>(null);
+  const isPickerOpen = pickerWallTimeMs !== null;
+  const closePicker = () => setPickerWallTimeMs(null);
+
+  function openPicker(): void {
+    Keyboard.dismiss();
+    setPickerWallTimeMs(toWallTime(dueAtMs, time.zone));
+  }
+
+  function handlePickerChange(wallTimeMs: number): void {
+    const wholeMinuteMs = Math.floor(wallTimeMs / MINUTE_MS) * MINUTE_MS;
+    setPickerWallTimeMs(wholeMinuteMs);
+    form.chooseTime(toEpochMs(wholeMinuteMs, time.zone));
+  }
+
+  return (
+    <View style={styles.field}>
+      <View style={styles.summary}>
+        <View style={styles.time}>
+          <LinkRow
+            icon={Bell}
+            title={formatDayAndTime(dueAtMs, time)}
+            titleVariant="section"
+            subtitle={[...describeDistance(dueAtMs, time), ...details]
+              .filter(Boolean)
+              .join(' · ')}
+            isExpanded={isPickerOpen}
+            onPress={isPickerOpen ? closePicker : openPicker}
+          />
+        </View>
+        {accessory}
+      </View>
+      {!isDone && dueAtMs <= time.nowMs && (
+        <Notice tone="warning" message="Time is in the past" />
+      )}
+      {isPickerOpen && (
+        <DateTimePicker
+          wallTimeMs={pickerWallTimeMs}
+          is24Hour={time.is24Hour}
+          isDark={isDark}
+          accentColor={colors.accentStrong}
+          onChange={handlePickerChange}
+          onClose={closePicker}
+        />
+      )}
+      <ChipRow>
+        {FORM_PRESETS.map(preset => (
+          <Chip
+            key={preset}
+            label={PRESET_LABELS[preset]}
+            isSelected={preset === form.selectedPreset}
+            onPress={() => {
+              closePicker();
+              form.choosePreset(preset);
+            }}
+            style={styles.preset}
+          />
+        ))}
+      </ChipRow>
+    </View>
+  );
+}

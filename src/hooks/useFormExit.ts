@@ -1,0 +1,40 @@
+import {
+  useNavigation,
+  usePreventRemove,
+  useRoute,
+  StackActions,
+} from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+/** Asks before Cancel, back or a backdrop tap discards changed text. */
+export function useFormExit(hasChangedText: boolean) {
+  const navigation = useNavigation();
+  const route = useRoute();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const isClosingRef = useRef(false);
+
+  usePreventRemove(hasChangedText, ({ data }) => {
+    if (isClosingRef.current) {
+      navigation.dispatch(data.action);
+    } else {
+      Keyboard.dismiss();
+      setIsConfirming(true);
+    }
+  });
+
+  return {
+    isConfirming,
+    keepEditing: () => setIsConfirming(false),
+    /** Closes the form without asking. */
+    closeForm: () => {
+      isClosingRef.current = true;
+      // Naming the route keeps a screen that a shortcut opened above it meanwhile.
+      navigation.dispatch({
+        ...StackActions.pop(),
+        source: route.key,
+        target: navigation.getState()?.key,
+      });
+    },
+  };
+}

@@ -1,0 +1,22 @@
+import { formatDayAndTime } from '../domain/formatTime';
+import type { Todo } from '../domain/todo';
+import { readTime } from '../store/clockThunks';
+import { usePermission } from './usePermission';
+import { usePhone } from './usePhone';
+
+/** Returns a function that says whether, and when, a saved to-do will remind. */
+export function useSavedMessage(): (todo: Todo) => string {
+  const { clock } = usePhone();
+  const notifications = usePermission('notifications');
+
+  return todo => {
+    const time = readTime(clock);
+    const dueAtMs = Date.parse(todo.dueAt);
+    if (todo.status === 'done' || dueAtMs <= time.nowMs) {
+      return 'Saved';
+    }
+    return notifications.status === 'denied'
+      ? 'Saved, but notifications are off'
+      : `Saved for ${formatDayAndTime(dueAtMs, time)}`;
+  };
+}

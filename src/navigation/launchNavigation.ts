@@ -1,0 +1,66 @@
+import {
+  CommonActions,
+  StackActions,
+  type InitialState,
+  type NavigationContainerRef,
+} from '@react-navigation/native';
+import { shallowEqual } from 'react-redux';
+import type { LaunchTarget } from '../domain/launch';
+import { showToast } from '../hooks/toast';
+import type { RootStackParamList } from './routes';
+
+const LINK_PROBLEMS = {
+  malformed: "The link's text is damaged.",
+  tooLong: 'Its text is far too long for a to-do.',
+};
+
+function getRoute(target: Exclude<LaunchTarget, { screen: 'list' }>) {
+  return target.screen === 'edit'
+    ? { name: 'Edit', params: { todoId: target.todoId } }
+    : {
+        name: 'QuickAdd',
+        params: { source: target.source, prefillText: target.prefillText },
+      };
+}
+
+/** Puts a cold launch's screen in the first render. */
+export function getInitialState(
+  target: LaunchTarget | null,
+): InitialState | undefined {
+  return target && target.screen !== 'list'
+    ? { routes: [{ name: 'Home' }, getRoute(target)] }
+    : undefined;
+}
+
+/** Opens `target` above the current screen, so that closing it restores that screen. */
+export function openLaunchTarget(
+  navigation: NavigationContainerRef<RootStackParamList>,
+  target: LaunchTarget,
+): void {
+  const routes = navigation.getRootState()?.routes ?? [];
+  const topRoute = routes.at(-1);
+
+  if (target.screen === 'list') {
+    // An open form keeps its draft.
+    if (!routes.some(({ name }) => name === 'QuickAdd' || name === 'Edit')) {
+      navigation.dispatch(StackActions.popTo('Home', { screen: 'List' }));
+    }
+    if (target.problem) {
+      showToast({
+        title: "Couldn't open that link",
+        detail: LINK_PROBLEMS[target.problem],
+        isError: true,
+      });
+    }
+    return;
+  }
+  const { name, params } = getRoute(target);
+  const isOpen =
+    topRoute?.name === name &&
+    (target.screen === 'quickAdd' || shallowEqual(topRoute.params, params));
+  navigation.dispatch(
+    isOpen
+      ? CommonActions.navigate(name, params)
+      : StackActions.push(name, params),
+  );
+}

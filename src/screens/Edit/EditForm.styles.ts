@@ -1,0 +1,16 @@
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../theme/metrics';
+
+export const styles = StyleSheet.create({
+  container: { flex: 1 },
+  textField: { paddingVertical: SPACING.md },
+  panel: { paddingBottom: SPACING.md },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACING.sm,
+    marginTop: 'auto',
+    marginBottom: -SPACING.margin,
+  },
+  action: { flexGrow: 1, minWidth: '45%' },
+});

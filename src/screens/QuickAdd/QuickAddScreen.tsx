@@ -1,0 +1,138 @@
+import Repeat from 'lucide-react-native/icons/repeat';
+import { useState } from 'react';
+import { Keyboard, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Chip } from '../../components/Chip';
+import { GroupLabel } from '../../components/Group';
+import { KeyboardAvoider } from '../../components/KeyboardAvoider';
+import { Sheet } from '../../components/Sheet';
+import { CalendarField } from '../../components/TodoForm/CalendarField';
+import { DueTimeField } from '../../components/TodoForm/DueTimeField';
+import {
+  DiscardDialog,
+  SaveFailureNotice,
+} from '../../components/TodoForm/FormMessages';
+import { RealertOptions } from '../../components/TodoForm/RealertOptions';
+import { RepeatOptions } from '../../components/TodoForm/RepeatOptions';
+import { TodoTextField } from '../../components/TodoForm/TodoTextField';
+import { formatRepeat } from '../../domain/formatRepeat';
+import { isValidText } from '../../domain/todoText';
+import type { RootScreenProps } from '../../navigation/routes';
+import { useStyles } from './QuickAddScreen.styles';
+import { TimePhraseChip } from './TimePhraseChip';
+import { useQuickAdd } from './useQuickAdd';
+
+export function QuickAddScreen({
+  navigation,
+  route,
+}: RootScreenProps<'QuickAdd'>) {
+  const styles = useStyles();
+  const {
+    form,
+    exit,
+    text,
+    insertedPrefill,
+    phrase,
+    fields,
+    dismissPhrase,
+    save,
+  } = useQuickAdd(route.params);
+  const { dueAtMs, repeatRule, realertIntervalMinutes } = fields;
+  const [areOptionsOpen, setAreOptionsOpen] = useState(false);
+  const cancel = () => navigation.goBack();
+
+  const optionsButton = (
+    <Chip
+      label="Repeat and alerts"
+      content={Repeat}
+      isSelected={areOptionsOpen || repeatRule !== null}
+      isExpanded={areOptionsOpen}
+      onPress={() => {
+        Keyboard.dismiss();
+        setAreOptionsOpen(!areOptionsOpen);
+      }}
+    />
+  );
+
+  const footer = (
+    <>
+      <SaveFailureNotice form={form} />
+      <View style={styles.buttons}>
+        <Button
+          label="Cancel"
+          variant="tinted"
+          onPress={cancel}
+          style={styles.cancelButton}
+        />
+        <Button
+          label="Save"
+          onPress={save}
+          isDisabled={!isValidText(text)}
+          style={styles.saveButton}
+        />
+      </View>
+    </>
+  );
+
+  return (
+    <>
+      <KeyboardAvoider>
+        <View aria-hidden={exit.isConfirming} style={styles.container}>
+          <Sheet
+            title="Quick Add"
+            isTitleHidden
+            footer={footer}
+            onDismiss={cancel}
+          >
+            <TodoTextField
+              key={insertedPrefill}
+              text={text}
+              onChangeText={newText => form.changeFields({ text: newText })}
+              shouldFocus
+            />
+            {phrase && (
+              <TimePhraseChip phrase={phrase} onDismiss={dismissPhrase} />
+            )}
+            <DueTimeField
+              form={form}
+              dueAtMs={dueAtMs}
+              details={[
+                repeatRule && formatRepeat(repeatRule),
+                realertIntervalMinutes !== null && 'Alerts until done',
+              ]}
+              accessory={optionsButton}
+            />
+            {areOptionsOpen && (
+              <View style={styles.options}>
+                <View>
+                  <GroupLabel>Repeat</GroupLabel>
+                  <RepeatOptions
+                    rule={repeatRule}
+                    dueAtMs={dueAtMs}
+                    onChange={rule => form.changeFields({ repeatRule: rule })}
+                  />
+                </View>
+                <View>
+                  <GroupLabel>Alert again until done</GroupLabel>
+                  <RealertOptions
+                    intervalMinutes={realertIntervalMinutes}
+                    onChange={minutes =>
+                      form.changeFields({ realertIntervalMinutes: minutes })
+                    }
+                  />
+                </View>
+              </View>
+            )}
+            <CalendarField
+              isOn={fields.writeToCalendar}
+              onChange={writeToCalendar =>
+                form.changeFields({ writeToCalendar })
+              }
+            />
+          </Sheet>
+        </View>
+      </KeyboardAvoider>
+      <DiscardDialog exit={exit} />
+    </>
+  );
+}

@@ -1,0 +1,115 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import Search from 'lucide-react-native/icons/search';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { memo, useDeferredValue, useMemo, useState } from 'react';
+import { ScrollView, TextInput, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { IconTile } from '../../components/IconTile';
+import { KeyboardAvoider } from '../../components/KeyboardAvoider';
+import { Screen } from '../../components/Screen';
+import { HeaderSurface } from '../../components/ScreenHeader';
+import { StatusMessage } from '../../components/StatusMessage';
+import { TodoList } from '../../components/TodoList/TodoList';
+import { createSearchIndex, searchTodos } from '../../domain/search';
+import type { TodoLists } from '../../domain/todoLists';
+import { useAppSelector } from '../../hooks/useStore';
+import type { RootScreenProps } from '../../navigation/routes';
+import { selectTodoLists } from '../../store/selectors';
+import { SPACING } from '../../theme/metrics';
+import { useTheme } from '../../theme/ThemeContext';
+import { MAX_FONT_SCALE } from '../../theme/typography';
+import { useStyles } from './SearchScreen.styles';
+
+function useSearchResults(query: string): TodoLists {
+  const { open, done } = useAppSelector(selectTodoLists);
+  const openIndex = useMemo(() => createSearchIndex(open), [open]);
+  const doneIndex = useMemo(() => createSearchIndex(done), [done]);
+  return useMemo(
+    () => ({
+      open: searchTodos(openIndex, query),
+      done: searchTodos(doneIndex, query),
+    }),
+    [openIndex, doneIndex, query],
+  );
+}
+
+const SearchResults = memo(function SearchResults({
+  query,
+}: {
+  query: string;
+}) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const results = useSearchResults(query);
+
+  if (results.open.length + results.done.length > 0) {
+    return (
+      <TodoList lists={results} bottomPadding={insets.bottom + SPACING.md} />
+    );
+  }
+  return (
+    <ScrollView contentContainerStyle={styles.message}>
+      {query === '' ? (
+        <StatusMessage
+          illustration={<IconTile icon={Search} isLarge />}
+          title="Find a to-do"
+          message="Search everything that's open or done."
+        />
+      ) : (
+        <StatusMessage
+          illustration={<IconTile icon={SearchX} isLarge />}
+          title="No results"
+          message="No to-do has those words. Try fewer, or check the spelling."
+        />
+      )}
+    </ScrollView>
+  );
+});
+
+export function SearchScreen({ navigation }: RootScreenProps<'Search'>) {
+  const styles = useStyles();
+  const { colors, isDark } = useTheme();
+  const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query.trim());
+
+  return (
+    <KeyboardAvoider>
+      <Screen>
+        <HeaderSurface>
+          <View style={styles.bar}>
+            <IconButton
+              icon={ChevronLeft}
+              label="Back"
+              onPress={() => navigation.goBack()}
+            />
+            <View style={styles.field}>
+              <Icon icon={Search} color="textMuted" size={18} />
+              <TextInput
+                role="searchbox"
+                aria-label="Search to-dos"
+                placeholder="Search"
+                placeholderTextColor={colors.textMuted}
+                onChangeText={setQuery}
+                autoFocus
+                autoCorrect={false}
+                autoCapitalize="none"
+                clearButtonMode="while-editing"
+                enterKeyHint="search"
+                cursorColor={colors.accentStrong}
+                selectionColor={colors.accent}
+                keyboardAppearance={isDark ? 'dark' : 'light'}
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+                style={styles.input}
+              />
+            </View>
+          </View>
+        </HeaderSurface>
+        <View style={styles.results}>
+          <SearchResults query={deferredQuery} />
+        </View>
+      </Screen>
+    </KeyboardAvoider>
+  );
+}
