@@ -5,14 +5,12 @@ import { findChromium } from './support/findChromium';
 const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 const PORT = process.env.E2E_PORT ?? '4173';
 const BASE_URL = `http://127.0.0.1:${PORT}`;
-
-// Directories are named after the port, so that runs on different ports can overlap.
-const VITE_OPTIONS = `--config dev/vite.config.mts --outDir ../dist/e2e-${PORT}`;
+const VITE_OPTIONS = '--config dev/vite.config.mts';
 
 export default defineConfig({
   testDir: __dirname,
   testMatch: '*.spec.ts',
-  outputDir: path.join(PROJECT_DIRECTORY, 'test-results', PORT),
+  outputDir: path.join(PROJECT_DIRECTORY, 'test-results'),
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 90_000,
