@@ -64,6 +64,9 @@ export default defineConfig(({ mode }) => ({
     outDir: '../dist/preview',
     emptyOutDir: true,
     chunkSizeWarningLimit: 4000,
-    rolldownOptions: { moduleTypes: MODULE_TYPES },
+    rolldownOptions: {
+      moduleTypes: MODULE_TYPES,
+      checks: { bundlerTimings: false },
+    },
   },
 }));
