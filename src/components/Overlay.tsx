@@ -4,6 +4,7 @@ import Animated, {
   useAnimatedStyle,
   useSharedValue,
   withTiming,
+  type SharedValue,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { hideToast } from '../hooks/toast';
@@ -18,6 +19,8 @@ interface OverlayProps {
   position: 'bottom' | 'center';
   onDismiss: () => void;
   panelStyle: StyleProp<ViewStyle>;
+  /** How far the user has dragged the panel down. */
+  dragOffset?: SharedValue<number>;
   children: ReactNode;
 }
 
@@ -27,6 +30,7 @@ export function Overlay({
   position,
   onDismiss,
   panelStyle,
+  dragOffset,
   children,
 }: OverlayProps) {
   const styles = useStyles();
@@ -34,7 +38,12 @@ export function Overlay({
   const progress = useSharedValue(0);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   const entryStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: (1 - progress.get()) * ENTRY_DISTANCE }],
+    transform: [
+      {
+        translateY:
+          (1 - progress.get()) * ENTRY_DISTANCE + (dragOffset?.get() ?? 0),
+      },
+    ],
   }));
 
   useEffect(() => {

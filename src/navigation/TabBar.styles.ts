@@ -4,14 +4,22 @@ import { RADII, SHADOWS, SPACING, TAB_BAR_HEIGHT } from '../theme/metrics';
 export const useStyles = createStylesHook(colors => ({
   bar: {
     position: 'absolute',
-    left: SPACING.lg,
-    right: SPACING.lg,
-    height: TAB_BAR_HEIGHT,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: SPACING.lg,
     flexDirection: 'row',
     gap: SPACING.md,
   },
+  fade: {
+    position: 'absolute',
+    inset: 0,
+    top: -SPACING.md,
+    pointerEvents: 'none',
+  },
   tabs: {
     flex: 1,
+    height: TAB_BAR_HEIGHT,
     flexDirection: 'row',
     padding: 5,
     borderRadius: RADII.pill,

@@ -4,10 +4,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
 import Zap from 'lucide-react-native/icons/zap';
 import { View } from 'react-native';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
 import { SPACING } from '../theme/metrics';
+import { useTheme } from '../theme/ThemeContext';
 import { IN_APP_LAUNCH } from './routes';
 import { useStyles } from './TabBar.styles';
 
@@ -20,11 +22,31 @@ const TABS = [
 /** Like the system's tab bars, this one keeps its height when text is large. */
 const MAX_LABEL_SCALE = 1.2;
 
+/** Fades out the content that scrolls beneath the bar. */
+function ContentFade() {
+  const styles = useStyles();
+  const { background } = useTheme().colors;
+  return (
+    <View aria-hidden style={styles.fade}>
+      <Svg width="100%" height="100%">
+        <Defs>
+          <LinearGradient id="contentFade" x1="0" y1="0" x2="0" y2="1">
+            <Stop offset="0" stopColor={background} stopOpacity={0} />
+            <Stop offset="0.6" stopColor={background} stopOpacity={1} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height="100%" fill="url(#contentFade)" />
+      </Svg>
+    </View>
+  );
+}
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
   const activeName = state.routes[state.index]?.name;
   return (
-    <View style={[styles.bar, { bottom: insets.bottom + SPACING.sm }]}>
+    <View style={[styles.bar, { paddingBottom: insets.bottom + SPACING.sm }]}>
+      <ContentFade />
       <View role="tablist" style={styles.tabs}>
         {TABS.map(({ name, icon }) => {
           const isActive = name === activeName;

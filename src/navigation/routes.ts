@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { RowRoutes } from '../components/TodoList/TodoList';
 import type { GuideId } from '../domain/guideIds';
 import type { ShortcutLaunch } from '../domain/launch';
 
@@ -12,13 +13,10 @@ export type TabParamList = {
 export type ChoiceSetting =
   'theme' | 'eventMinutes' | 'defaultRealertIntervalMinutes';
 
-export type RootStackParamList = {
+export type RootStackParamList = RowRoutes & {
   Home: NavigatorScreenParams<TabParamList> | undefined;
   QuickAdd: ShortcutLaunch;
-  Edit: { todoId: string };
   Search: undefined;
-  /** A null `todoId` moves every overdue to-do. */
-  Postpone: { todoId: string | null };
   ClearDone: undefined;
   Guide: { guideId: GuideId };
   CalendarAccess: undefined;

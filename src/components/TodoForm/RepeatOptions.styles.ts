@@ -14,7 +14,7 @@ export const useStyles = createStylesHook(colors => ({
   weekdays: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: 1,
+    justifyContent: 'space-between',
     rowGap: SPACING.xs,
   },
   weekday: { paddingHorizontal: SPACING.xs },

@@ -1,3 +1,4 @@
+import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useMemo, type ReactElement } from 'react';
 import { formatDueTime, formatRelativeTime } from '../../domain/formatTime';
@@ -11,11 +12,17 @@ import type { Todo } from '../../domain/todo';
 import type { TodoLists } from '../../domain/todoLists';
 import { usePhone } from '../../hooks/usePhone';
 import { useTime } from '../../hooks/useTime';
-import { useRootNavigation } from '../../navigation/useRootNavigation';
 import { SectionHeading, type SectionControls } from './SectionHeading';
 import { TodoRow } from './TodoRow';
 
 type ListItem = Section | Todo;
+
+/** The screens that a row opens. */
+export type RowRoutes = {
+  Edit: { todoId: string };
+  /** A null `todoId` moves every overdue to-do. */
+  Postpone: { todoId: string | null };
+};
 
 interface TodoListProps {
   lists: TodoLists;
@@ -49,7 +56,7 @@ export function TodoList({
   controls,
   bottomPadding,
 }: TodoListProps) {
-  const navigation = useRootNavigation();
+  const navigation = useNavigation<NavigationProp<RowRoutes>>();
   const { device } = usePhone();
   const time = useTime();
   const isDoneCollapsed = controls?.done?.collapse?.isCollapsed;

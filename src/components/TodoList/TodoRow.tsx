@@ -69,7 +69,7 @@ function TodoBadges({ todo }: { todo: Todo }) {
   );
 }
 
-export const TodoRow = memo(function TodoRow(props: TodoRowProps) {
+function TodoRowView(props: TodoRowProps) {
   const { todo, timeLabel, isOverdue, onEdit, onPostpone } = props;
   const styles = useStyles();
   const actions = useTodoActions();
@@ -170,4 +170,6 @@ export const TodoRow = memo(function TodoRow(props: TodoRowProps) {
       </SwipeableRow>
     </Animated.View>
   );
-});
+}
+
+export const TodoRow = memo(TodoRowView);

@@ -1,13 +1,25 @@
 import { createStylesHook } from '../../theme/createStylesHook';
-import { RADII, SPACING } from '../../theme/metrics';
+import { RADII, SHADOWS, SPACING } from '../../theme/metrics';
 
 export const useStyles = createStylesHook(colors => ({
-  hero: { alignItems: 'center', gap: SPACING.xs, paddingVertical: SPACING.lg },
-  logo: {
-    marginBottom: SPACING.lg,
-    padding: SPACING.sm,
-    borderRadius: RADII.pill,
-    backgroundColor: colors.surface,
-  },
+  hero: { gap: SPACING.xs, paddingTop: SPACING.xl, paddingBottom: SPACING.sm },
   centeredText: { textAlign: 'center' },
+  notification: {
+    marginHorizontal: SPACING.margin,
+    marginBottom: SPACING.lg,
+    borderRadius: RADII.group,
+    backgroundColor: colors.surface,
+    boxShadow: SHADOWS.floating,
+  },
+  notificationContent: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    padding: SPACING.lg,
+  },
+  notificationTexts: { flex: 1 },
+  notificationAction: {
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
 }));

@@ -5,13 +5,46 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Group } from '../../components/Group';
+import { Group, RowList } from '../../components/Group';
 import { Logo } from '../../components/Logo';
 import { Row } from '../../components/Row';
 import { ScrollScreen } from '../../components/Screen';
 import { HeaderSurface } from '../../components/ScreenHeader';
 import { usePermission } from '../../hooks/usePermission';
 import { useStyles } from './FirstRunScreen.styles';
+
+function NotificationPicture() {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={styles.notification}>
+      <RowList>
+        <View style={styles.notificationContent}>
+          <Logo size={52} />
+          <View style={styles.notificationTexts}>
+            <AppText variant="row">Call the dentist</AppText>
+            <AppText variant="metadata" color="textMuted">
+              Due now
+            </AppText>
+          </View>
+        </View>
+        <AppText
+          variant="row"
+          color="accentStrong"
+          style={styles.notificationAction}
+        >
+          Got it
+        </AppText>
+        <AppText
+          variant="row"
+          color="accentStrong"
+          style={styles.notificationAction}
+        >
+          Remind in 10 minutes
+        </AppText>
+      </RowList>
+    </View>
+  );
+}
 
 export function FirstRunScreen({ onFinish }: { onFinish: () => void }) {
   const styles = useStyles();
@@ -29,9 +62,6 @@ export function FirstRunScreen({ onFinish }: { onFinish: () => void }) {
   const header = (
     <HeaderSurface>
       <View style={styles.hero}>
-        <View style={styles.logo}>
-          <Logo size={112} />
-        </View>
         <AppText
           role="heading"
           variant="title"
@@ -44,6 +74,7 @@ export function FirstRunScreen({ onFinish }: { onFinish: () => void }) {
           Jot it down in two taps. Hear the bell on time.
         </AppText>
       </View>
+      <NotificationPicture />
     </HeaderSurface>
   );
 

@@ -35,11 +35,7 @@ function useSearchResults(query: string): TodoLists {
   );
 }
 
-const SearchResults = memo(function SearchResults({
-  query,
-}: {
-  query: string;
-}) {
+function SearchResultsView({ query }: { query: string }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const results = useSearchResults(query);
@@ -66,7 +62,9 @@ const SearchResults = memo(function SearchResults({
       )}
     </ScrollView>
   );
-});
+}
+
+const SearchResults = memo(SearchResultsView);
 
 export function SearchScreen({ navigation }: RootScreenProps<'Search'>) {
   const styles = useStyles();
