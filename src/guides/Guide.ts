@@ -10,6 +10,7 @@ export type GuideAction =
   | { kind: 'addWidget'; label: string; widgetKind: WidgetKind };
 
 export interface GuideStep {
+  /** Asterisks enclose the names of controls, which are shown in bold. */
   instruction: string;
   detail?: string;
   picture: Picture;

@@ -22,7 +22,7 @@ export interface PictureRow {
   detail?: string;
   icon?: AppIconName;
   /** Without it, an iOS row ends in a chevron. */
-  control?: 'none' | 'switch' | 'choice' | 'checkbox' | 'gear';
+  control?: 'switch' | 'choice' | 'checkbox' | 'gear';
   /** The control is on, and the row is highlighted. */
   isTarget?: boolean;
 }

@@ -3,9 +3,8 @@ import type { Guide, GuideStep } from './Guide';
 
 const CREATE_CALENDAR_STEP: GuideStep = {
   instruction:
-    'On the Google Calendar website, create a calendar named Jotbell',
-  detail:
-    'Only Google can add a calendar to your account. If you have one by that name, skip this.',
+    'On the Google Calendar website, create a calendar named *Jotbell*',
+  detail: 'Already have one with that name? Skip this step.',
   picture: {
     kind: 'webForm',
     title: 'Create new calendar',
@@ -18,7 +17,7 @@ const CREATE_CALENDAR_STEP: GuideStep = {
 };
 
 const REMOVE_NOTIFICATIONS_STEP: GuideStep = {
-  instruction: "In that calendar's settings, remove its event notifications",
+  instruction: "In that calendar's settings, remove its *Event notifications*",
   detail: "Jotbell already reminds you, so you'd get each alert twice.",
   picture: {
     kind: 'webForm',
@@ -38,7 +37,7 @@ const REMOVE_NOTIFICATIONS_STEP: GuideStep = {
 const CHOOSE_CALENDAR_STEP: GuideStep = {
   instruction: 'Check that Jotbell writes to it',
   detail:
-    'New to-dos go there once the calendar reaches this phone, which can take a few minutes.',
+    'The calendar can take a few minutes to reach this phone. New to-dos then go there, unless you chose another one.',
   action: { kind: 'chooseCalendar', label: 'Choose calendar' },
   picture: createListPicture(
     'Calendar',
@@ -62,7 +61,7 @@ const CHOOSE_CALENDAR_STEP: GuideStep = {
 export function createGoogleCalendarGuide(syncSteps: GuideStep[]): Guide {
   return {
     title: 'Google Calendar',
-    summary: 'See your to-dos on every device',
+    summary: 'To-dos on all your devices',
     action: {
       kind: 'openLink',
       label: 'Open Google Calendar',
@@ -81,7 +80,7 @@ export function createGoogleCalendarGuide(syncSteps: GuideStep[]): Guide {
 export function createTimeTreeGuide(accessStep: GuideStep): Guide {
   return {
     title: 'TimeTree',
-    summary: 'See your to-dos beside your plans',
+    summary: 'To-dos beside your plans',
     note: {
       title: 'Only you will see them',
       message:
@@ -91,11 +90,11 @@ export function createTimeTreeGuide(accessStep: GuideStep): Guide {
     steps: [
       accessStep,
       {
-        instruction: 'In TimeTree, open the Home Calendar and tap the filter',
+        instruction: 'In TimeTree, open the *Home Calendar* and tap the filter',
         picture: { kind: 'month', scene: 'filter' },
       },
       {
-        instruction: 'Turn on the Jotbell calendar and save',
+        instruction: 'Turn on *Jotbell* and save',
         detail:
           "It's listed once you've saved a to-do to the calendar. If Jotbell writes to another calendar, turn on that one.",
         picture: createListPicture(
@@ -106,9 +105,9 @@ export function createTimeTreeGuide(accessStep: GuideStep): Guide {
         ),
       },
       {
-        instruction: 'Your to-dos appear and stay up to date',
+        instruction: 'Find your to-dos in the calendar',
         detail:
-          "There's no need to import them. An import is a copy that never updates.",
+          "They update by themselves. Don't import them: an import is a copy that never changes.",
         picture: { kind: 'month', scene: 'event' },
       },
     ],

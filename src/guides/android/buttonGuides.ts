@@ -3,8 +3,8 @@ import { createListPicture } from '../createListPicture';
 import type { Guide, GuideStep } from '../Guide';
 
 const QUICK_ADD_ICON_STEP: GuideStep = {
-  instruction: 'Turn on the Add to-do icon',
-  detail: 'Your phone can only open an app here, so Quick Add gets an icon of its own.',
+  instruction: 'Turn on the *Add to-do* icon',
+  detail: 'This shortcut can only open an app, so Quick Add gets an icon of its own.',
   picture: { kind: 'homeScreen', scene: 'quickAdd' },
   hasQuickAddIconSwitch: true,
 };
@@ -18,7 +18,7 @@ const APP_CHOOSER_PICTURE = createListPicture(
 
 export const actionButton: Guide = {
   title: 'Side button',
-  summary: 'A double press opens Quick Add',
+  summary: 'Press twice to add a to-do',
   note: {
     title: 'For Samsung Galaxy phones',
     message: 'On a Pixel, use Quick Tap. On other phones, search Settings for “double press”.',
@@ -27,7 +27,7 @@ export const actionButton: Guide = {
   steps: [
     QUICK_ADD_ICON_STEP,
     {
-      instruction: 'In Settings, tap Advanced features',
+      instruction: 'In Settings, open *Advanced features*',
       picture: createListPicture(
         'Settings',
         { label: 'Display', icon: 'display' },
@@ -36,7 +36,7 @@ export const actionButton: Guide = {
       ),
     },
     {
-      instruction: 'Tap Side button, then Double press',
+      instruction: 'Tap *Side button*, then turn on and tap *Double press*',
       detail: 'Older phones call it Side key.',
       picture: createListPicture(
         'Side button',
@@ -45,7 +45,7 @@ export const actionButton: Guide = {
       ),
     },
     {
-      instruction: 'Tap Apps or Open app, then Add to-do',
+      instruction: 'Under *Apps* or *Open app*, find and choose *Add to-do*',
       picture: APP_CHOOSER_PICTURE,
     },
     {
@@ -57,7 +57,7 @@ export const actionButton: Guide = {
 
 export const backTap: Guide = {
   title: 'Quick Tap',
-  summary: 'Double-tap the back of your phone',
+  summary: 'Two taps on the back',
   minVersion: { value: 31, name: 'Android 12' },
   note: {
     title: 'For Pixel 4a (5G) and later',
@@ -66,7 +66,7 @@ export const backTap: Guide = {
   action: OPEN_ANDROID_SETTINGS,
   steps: [
     {
-      instruction: 'In Settings, tap System, Gestures, then Quick Tap',
+      instruction: 'In Settings, tap *System*, *Gestures*, then *Quick Tap*',
       picture: createListPicture(
         'Gestures',
         { label: 'Quick Tap to start actions', isTarget: true },
@@ -75,7 +75,7 @@ export const backTap: Guide = {
       ),
     },
     {
-      instruction: 'Turn it on, then tap the gear beside Open app',
+      instruction: 'Turn it on, then tap the gear beside *Open app*',
       picture: createListPicture(
         'Quick Tap',
         { label: 'Take screenshot', control: 'choice' },
@@ -84,7 +84,7 @@ export const backTap: Guide = {
       ),
     },
     {
-      instruction: 'Tap the gear beside Jotbell and choose Add to-do',
+      instruction: 'Tap the gear beside *Jotbell* and choose *Add to-do*',
       detail: 'To talk instead of typing, choose Speak a to-do.',
       picture: createListPicture(
         'Jotbell',
@@ -101,7 +101,7 @@ export const backTap: Guide = {
 };
 
 export const lockButton: Guide = {
-  title: 'Lock screen shortcut',
+  title: 'Lock screen button',
   summary: 'In a corner of the lock screen',
   note: {
     title: 'For Samsung Galaxy phones',
@@ -119,7 +119,7 @@ export const lockButton: Guide = {
       picture: { kind: 'lockButtons', scene: 'replace' },
     },
     {
-      instruction: 'Choose Add to-do, then tap Done',
+      instruction: 'Choose *Add to-do*, then tap *Done*',
       picture: APP_CHOOSER_PICTURE,
     },
     {

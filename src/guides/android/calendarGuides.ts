@@ -4,7 +4,7 @@ import { createListPicture } from '../createListPicture';
 
 export const googleCalendar = createGoogleCalendarGuide([
   {
-    instruction: "In the Google Calendar app's settings, tap Jotbell and turn on Sync",
+    instruction: "In the Google Calendar app's settings, turn on *Sync* for Jotbell",
     detail: "If it isn't listed, tap Show more, or check that your Google account is on this phone.",
     action: { kind: 'openLink', label: 'Open account settings', target: 'accountSettings' },
     picture: createListPicture(
@@ -14,7 +14,7 @@ export const googleCalendar = createGoogleCalendarGuide([
     ),
   },
   {
-    instruction: 'Under General, turn on sharing with other apps',
+    instruction: 'Under *General*, turn on sharing with other apps',
     detail: "Without it, Jotbell can't see your Google calendars.",
     picture: createListPicture(
       'General',

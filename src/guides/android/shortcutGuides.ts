@@ -11,7 +11,7 @@ export const controlCenter: Guide = {
       picture: { kind: 'quickSettings', scene: 'edit' },
     },
     {
-      instruction: 'Find Add to-do and drag it up to your tiles',
+      instruction: 'Drag *Add to-do* up to your tiles',
       detail: 'Put it near the top to reach it with one swipe.',
       picture: { kind: 'quickSettings', scene: 'drag' },
     },
@@ -28,7 +28,7 @@ export const voice: Guide = {
   minVersion: { value: 25, name: 'Android 7.1' },
   steps: [
     {
-      instruction: 'Touch and hold the Jotbell icon',
+      instruction: 'Touch and hold the *Jotbell* icon',
       picture: {
         kind: 'homeMenu',
         anchor: 'app',
@@ -39,11 +39,11 @@ export const voice: Guide = {
       },
     },
     {
-      instruction: 'Drag Speak a to-do to your home screen',
+      instruction: 'Drag *Speak a to-do* out of the menu to your home screen',
       picture: { kind: 'homeScreen', scene: 'speak' },
     },
     {
-      instruction: 'Tap it and say your to-do',
+      instruction: 'Tap it, then say what to do and when',
       detail: 'On a phone without speech recognition, Quick Add opens instead.',
       picture: { kind: 'voice', speech: 'Buy milk at 6' },
     },

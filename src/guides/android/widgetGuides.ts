@@ -13,7 +13,7 @@ export const homeWidget: Guide = {
       picture: { kind: 'homeScreen', scene: 'hold' },
     },
     {
-      instruction: 'Tap Widgets',
+      instruction: 'Tap *Widgets*',
       picture: {
         kind: 'homeMenu',
         anchor: 'wallpaper',
@@ -25,7 +25,7 @@ export const homeWidget: Guide = {
       },
     },
     {
-      instruction: 'Choose Jotbell and add Up next',
+      instruction: 'Choose *Jotbell* and add *Up next*',
       detail: 'Resize it to show one to-do or three.',
       picture: { kind: 'gallery', scene: 'listWidget' },
     },
@@ -38,13 +38,13 @@ export const lockWidget: Guide = {
   summary: LOCK_WIDGET_SUMMARY,
   minVersion: { value: 36, name: 'Android 16' },
   note: {
-    title: 'For Pixel phones and a few others',
+    title: 'Mainly for Pixel phones',
     message: 'If your phone has no lock screen widgets, Next to-do also fits on the home screen.',
   },
   action: OPEN_ANDROID_SETTINGS,
   steps: [
     {
-      instruction: 'In Settings, turn on Widgets on lock screen',
+      instruction: 'In Settings, turn on *Widgets on lock screen*',
       detail: "It's under Display & touch, then Lock screen.",
       picture: createListPicture(
         'Lock screen',
@@ -58,7 +58,7 @@ export const lockWidget: Guide = {
       picture: { kind: 'lockScreen', scene: 'widgetPage' },
     },
     {
-      instruction: 'Choose Jotbell and add Next to-do',
+      instruction: 'Under *Jotbell*, add *Next to-do*',
       detail: 'Anyone who sees your lock screen can read this to-do.',
       picture: { kind: 'gallery', scene: 'nextWidget' },
       action: { kind: 'addWidget', label: 'Add widget to home screen', widgetKind: 'next' },

@@ -16,7 +16,7 @@ export const actionButton: Guide = {
   action: OPEN_IOS_SETTINGS,
   steps: [
     {
-      instruction: 'In Settings, tap Action Button',
+      instruction: 'In Settings, tap *Action Button*',
       detail: IOS_SETTINGS_DETAIL,
       picture: createListPicture(
         'Settings',
@@ -26,11 +26,11 @@ export const actionButton: Guide = {
       ),
     },
     {
-      instruction: 'Swipe to Shortcut, then tap Choose a Shortcut',
+      instruction: 'Swipe to *Shortcut*, then tap *Choose a Shortcut*',
       picture: { kind: 'actionButtonChooser' },
     },
     {
-      instruction: 'Tap Jotbell, then Add to-do',
+      instruction: 'Tap *Jotbell*, then *Add to-do*',
       detail: INTENT_CHOICE_DETAIL,
       picture: createListPicture(
         'Jotbell',
@@ -47,21 +47,21 @@ export const actionButton: Guide = {
 
 export const backTap: Guide = {
   title: 'Back Tap',
-  summary: 'Double-tap the back of your iPhone',
+  summary: 'Two taps on the back',
   action: OPEN_SHORTCUTS,
   steps: [
     {
-      instruction: 'In Shortcuts, tap +, search for Jotbell and tap Add to-do',
+      instruction: 'In Shortcuts, tap *+*, search for Jotbell and tap *Add to-do*',
       detail: INTENT_CHOICE_DETAIL,
       picture: { kind: 'shortcutEditor', scene: 'search' },
     },
     {
-      instruction: 'Leave the text empty and tap Done',
+      instruction: 'Leave the text empty and tap *Done*',
       detail: "If there's no Done button, go back. The shortcut is saved.",
       picture: { kind: 'shortcutEditor', scene: 'done' },
     },
     {
-      instruction: 'In Settings, tap Accessibility, Touch, then Back Tap',
+      instruction: 'In Settings, tap *Accessibility*, *Touch*, then *Back Tap*',
       detail: IOS_SETTINGS_DETAIL,
       action: OPEN_IOS_SETTINGS,
       picture: createListPicture(
@@ -72,7 +72,7 @@ export const backTap: Guide = {
       ),
     },
     {
-      instruction: 'Tap Double Tap and choose your shortcut',
+      instruction: 'Under *Double Tap*, choose your new shortcut',
       detail: "It's at the end of the list, under Shortcuts.",
       picture: createListPicture(
         'Double Tap',
@@ -94,7 +94,7 @@ export const voice: Guide = {
   action: OPEN_IOS_SETTINGS,
   steps: [
     {
-      instruction: 'In Settings, check that Siri is on',
+      instruction: 'In Settings, check that *Siri* is on',
       detail: `It may be called Apple Intelligence & Siri. ${IOS_SETTINGS_DETAIL}`,
       picture: createListPicture(
         'Settings',
@@ -104,13 +104,13 @@ export const voice: Guide = {
       ),
     },
     {
-      instruction: 'Say “Siri, add a to-do in Jotbell”',
+      instruction: 'Say *“Siri, add a to-do in Jotbell”*',
       detail:
         "If Siri doesn't know the phrase, turn on Siri on Jotbell's page in the Shortcuts app.",
       picture: { kind: 'voice', speech: 'Add a to-do in Jotbell' },
     },
     {
-      instruction: 'When Siri asks, say your to-do',
+      instruction: 'When Siri asks, say what to do and when',
       detail: 'Siri tells you when the reminder will ring. Jotbell stays closed.',
       picture: {
         kind: 'voice',

@@ -10,7 +10,7 @@ export const googleCalendar = createGoogleCalendarGuide([
     picture: createListPicture('Calendar Accounts', 'iCloud', 'Subscribed Calendars', { label: 'Add Account', isTarget: true }),
   },
   {
-    instruction: 'Turn on Calendars for that account',
+    instruction: 'Turn on *Calendars* for that account',
     detail: "If the Jotbell calendar doesn't arrive, select it at calendar.google.com/calendar/syncselect.",
     picture: createListPicture(
       'Gmail',
@@ -21,7 +21,7 @@ export const googleCalendar = createGoogleCalendarGuide([
 ]);
 
 export const timeTree = createTimeTreeGuide({
-  instruction: 'Give TimeTree full access to your calendars',
+  instruction: 'Give TimeTree *Full Access* to your calendars',
   detail: 'In Settings, tap Privacy & Security, Calendars, then TimeTree.',
   picture: createListPicture(
     'TimeTree',

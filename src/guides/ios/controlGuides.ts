@@ -3,7 +3,7 @@ import type { Guide, GuideStep, SystemVersion } from '../Guide';
 const CONTROLS_VERSION: SystemVersion = { value: 18, name: 'iOS 18' };
 
 export const CUSTOMIZE_LOCK_SCREEN_STEP: GuideStep = {
-  instruction: 'Touch and hold the Lock Screen, then tap Customize',
+  instruction: 'Touch and hold the Lock Screen, then tap *Customize*',
   detail: "If you're asked which screen, choose Lock Screen.",
   picture: { kind: 'lockScreen', scene: 'customize' },
 };
@@ -14,20 +14,20 @@ export const controlCenter: Guide = {
   minVersion: CONTROLS_VERSION,
   steps: [
     {
-      instruction: 'Swipe down from the top right corner and tap +',
+      instruction: 'Swipe down from the top right corner and tap *+*',
       detail: 'On an iPhone with a Home button, swipe up from the bottom.',
       picture: { kind: 'controlCenter', scene: 'edit' },
     },
     {
-      instruction: 'Tap Add a Control',
+      instruction: 'Tap *Add a Control*',
       picture: { kind: 'controlCenter', scene: 'addControl' },
     },
     {
-      instruction: 'Search for Jotbell and tap Add to-do',
+      instruction: 'Search for Jotbell, then choose *Add to-do* from the results',
       picture: { kind: 'gallery', scene: 'control' },
     },
     {
-      instruction: 'Tap the new control to open Quick Add',
+      instruction: 'Tap the new control to try it',
       picture: { kind: 'controlCenter', scene: 'control' },
     },
   ],
@@ -35,20 +35,20 @@ export const controlCenter: Guide = {
 
 export const lockButton: Guide = {
   title: 'Lock Screen button',
-  summary: 'In place of the flashlight or camera',
+  summary: 'Right beside the flashlight',
   minVersion: CONTROLS_VERSION,
   note: {
     title: 'For iPhones with Face ID',
-    message: 'An iPhone with a Home button has no Lock Screen buttons.',
+    message: 'With a Home button, or before iOS 18, use the round Add to-do lock widget instead.',
   },
   steps: [
     CUSTOMIZE_LOCK_SCREEN_STEP,
     {
-      instruction: 'Tap − on a button at the bottom, then +',
+      instruction: 'Tap *−* to remove a bottom button, then tap *+* in its place',
       picture: { kind: 'lockButtons', scene: 'replace' },
     },
     {
-      instruction: 'Search for Jotbell, tap Add to-do, then Done',
+      instruction: 'Search for Jotbell, then tap *Add to-do* and *Done*',
       picture: { kind: 'gallery', scene: 'control' },
     },
     {

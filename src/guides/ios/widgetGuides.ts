@@ -11,7 +11,7 @@ export const homeWidget: Guide = {
       picture: { kind: 'homeScreen', scene: 'hold' },
     },
     {
-      instruction: 'Tap Edit, then Add Widget',
+      instruction: 'Tap *Edit*, then *Add Widget*',
       detail: 'Before iOS 18, tap + in the top corner.',
       picture: {
         kind: 'homeMenu',
@@ -24,7 +24,7 @@ export const homeWidget: Guide = {
       },
     },
     {
-      instruction: 'Choose Jotbell, swipe to a size and tap Add Widget',
+      instruction: 'Choose *Jotbell*, swipe to a size and tap *Add Widget*',
       detail: 'Small shows one to-do, and medium shows three.',
       picture: { kind: 'gallery', scene: 'listWidget' },
     },
@@ -38,15 +38,16 @@ export const lockWidget: Guide = {
   steps: [
     CUSTOMIZE_LOCK_SCREEN_STEP,
     {
-      instruction: 'Tap Add Widgets',
+      instruction: 'Tap *Add Widgets*',
       picture: { kind: 'lockScreen', scene: 'widgetArea' },
     },
     {
-      instruction: 'Choose Jotbell, then Next to-do',
+      instruction: 'Choose *Jotbell*, then *Next to-do*',
+detail: 'The round Add to-do widget beside it opens Quick Add.',
       picture: { kind: 'gallery', scene: 'nextWidget' },
     },
     {
-      instruction: 'Close the list and tap Done',
+      instruction: 'Close the list and tap *Done*',
       detail: 'Anyone who sees your Lock Screen can read this to-do.',
       picture: { kind: 'lockScreen', scene: 'widget' },
     },

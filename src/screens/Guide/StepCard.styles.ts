@@ -22,5 +22,6 @@ export const useStyles = createStylesHook(colors => ({
   },
   numberText: { fontSize: 14 },
   texts: { flex: 1, gap: 2, paddingTop: 3 },
+  instruction: { fontSize: 16 },
   switchRow: { paddingHorizontal: SPACING.sm },
 }));

@@ -8,6 +8,34 @@ import { StepPicture } from './pictures/StepPicture';
 import { QuickAddIconSwitch } from './QuickAddIconSwitch';
 import { useStyles } from './StepCard.styles';
 
+interface InstructionProps {
+  markup: string;
+  stepNumber: number;
+}
+
+function Instruction({ markup, stepNumber }: InstructionProps) {
+  const styles = useStyles();
+  // Splitting at the delimiter leaves the enclosed segments at odd indexes.
+  const segments = markup.split('*');
+  return (
+    <AppText
+      role="heading"
+      aria-label={`Step ${stepNumber}: ${segments.join('')}`}
+      style={styles.instruction}
+    >
+      {segments.map((segment, index) =>
+        index % 2 === 0 ? (
+          segment
+        ) : (
+          <AppText key={index} variant="button">
+            {segment}
+          </AppText>
+        ),
+      )}
+    </AppText>
+  );
+}
+
 interface StepCardProps {
   step: GuideStep;
   stepNumber: number;
@@ -30,13 +58,7 @@ export function StepCard({ step, stepNumber }: StepCardProps) {
           </AppText>
         </View>
         <View style={styles.texts}>
-          <AppText
-            role="heading"
-            aria-label={`Step ${stepNumber}: ${step.instruction}`}
-            variant="row"
-          >
-            {step.instruction}
-          </AppText>
+          <Instruction markup={step.instruction} stepNumber={stepNumber} />
           {step.detail !== undefined && (
             <AppText variant="metadata" color="textMuted">
               {step.detail}

@@ -38,10 +38,7 @@ export function SetupScreen() {
     <ScrollScreen
       isTab
       header={
-        <ScreenHeader
-          title="Setup"
-          subtitle="Add a to-do from anywhere on your phone."
-        />
+        <ScreenHeader title="Setup" subtitle="Add a to-do from anywhere." />
       }
     >
       <CardSection label="Shortcuts">

@@ -13,12 +13,6 @@ import { SystemText } from './parts/SystemText';
 import { ListWidget, NextWidget } from './parts/widgets';
 import { useSystemLook } from './systemLook';
 
-const ITEM_NAMES = {
-  control: 'Add to-do',
-  listWidget: 'Up next',
-  nextWidget: 'Next to-do',
-};
-
 export function GalleryPicture({ scene }: PictureProps<'gallery'>) {
   const look = useSystemLook();
   const hasAddButton = scene === 'listWidget' || !look.isIos;
@@ -38,7 +32,11 @@ export function GalleryPicture({ scene }: PictureProps<'gallery'>) {
               <Glyph name="quickAdd" size={22} color={look.text} />
             </RoundButton>
           )}
-          <SystemText size={11}>{ITEM_NAMES[scene]}</SystemText>
+          {scene !== 'listWidget' && (
+            <SystemText size={11}>
+              {scene === 'control' ? 'Add to-do' : 'Next to-do'}
+            </SystemText>
+          )}
           {hasAddButton && (
             <PillButton
               isFilled

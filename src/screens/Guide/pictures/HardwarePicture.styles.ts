@@ -1,6 +1,6 @@
 import { createCircleStyle, createSystemStylesHook, ROW } from './systemLook';
 
-const BUTTON_OFFSET = -6;
+const BUTTON_OFFSET = -5;
 
 export const useStyles = createSystemStylesHook(look => ({
   back: {

@@ -33,7 +33,7 @@ export function HomeMenuPicture({ anchor, rows }: PictureProps<'homeMenu'>) {
         <HomeApps apps={['calendar', 'jotbell', 'camera', 'clock']} />
       )}
       <View style={[styles.menu, styles[anchor]]}>
-        <SystemList rows={rows.map(row => ({ ...row, control: 'none' }))} />
+        <SystemList isMenu rows={rows} />
       </View>
     </PhoneFrame>
   );

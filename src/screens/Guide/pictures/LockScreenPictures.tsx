@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import type { PictureProps } from '../../../guides/Picture';
 import { SLOT_RADIUS, useStyles } from './LockScreenPictures.styles';
-import { Glyph } from './parts/AppIcon';
+import { AppIcon, Glyph } from './parts/AppIcon';
 import { PillButton, RoundButton } from './parts/controls';
 import { Highlight, TouchPoint } from './parts/Highlight';
 import { PhoneFrame } from './parts/PhoneFrame';
@@ -83,6 +83,17 @@ export function LockButtonsPicture({ scene }: PictureProps<'lockButtons'>) {
   const isReplacing = scene === 'replace';
   return (
     <PhoneFrame backdrop="wallpaper" edge="bottom">
+      <View style={styles.notification}>
+        <AppIcon name="jotbell" size={26} />
+        <View>
+          <SystemText isBold size={11} color={WHITE}>
+            Buy milk
+          </SystemText>
+          <SystemText size={10} color={WHITE}>
+            Due 6:00
+          </SystemText>
+        </View>
+      </View>
       <View style={styles.cornerButtons}>
         <RoundButton color={BUTTON_COLOR}>
           <Glyph name="flashlight" size={18} />

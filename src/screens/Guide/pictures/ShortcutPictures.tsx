@@ -63,14 +63,14 @@ export function ShortcutEditorPicture({
         <SystemSheet>
           <SearchField />
           <SystemList
+            isMenu
             rows={[
               {
                 label: 'Add to-do',
                 icon: 'jotbell',
-                control: 'none',
                 isTarget: true,
               },
-              { label: 'Open Quick Add', icon: 'jotbell', control: 'none' },
+              { label: 'Open Quick Add', icon: 'jotbell' },
             ]}
           />
         </SystemSheet>

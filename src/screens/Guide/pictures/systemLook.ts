@@ -20,7 +20,7 @@ const IOS_LIGHT = {
   onTint: WHITE,
   switchOn: '#34C759',
   rim: '#B4B7BD',
-  wallpaper: 'linear-gradient(160deg, #2F6FD6, #6A5BD0 55%, #C66BA8)',
+  wallpaper: 'linear-gradient(160deg, #2557B8, #4F42AE 55%, #A2508F)',
   shade: 'linear-gradient(160deg, #27457F, #403A78 55%, #6C4369)',
 };
 
@@ -29,9 +29,9 @@ export type SystemLook = typeof IOS_LIGHT;
 
 const IOS_DARK: SystemLook = {
   ...IOS_LIGHT,
-  background: BLACK,
-  card: '#1C1C1E',
-  fill: '#38383B',
+  background: '#101012',
+  card: '#252528',
+  fill: '#3E3E42',
   text: WHITE,
   muted: '#98989F',
   tint: '#0A84FF',
@@ -51,7 +51,7 @@ const ANDROID_LIGHT: SystemLook = {
   onTint: WHITE,
   switchOn: '#445E91',
   rim: '#B4B7BD',
-  wallpaper: 'linear-gradient(200deg, #6C8FD0, #40609F 50%, #2B3F73)',
+  wallpaper: 'linear-gradient(200deg, #5878BA, #3A5794 50%, #2B3F73)',
   shade: 'linear-gradient(#E2E5F3, #ECEDF6)',
 };
 

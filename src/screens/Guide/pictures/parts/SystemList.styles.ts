@@ -21,12 +21,13 @@ export const useStyles = createSystemStylesHook(look => {
     list: look.isIos
       ? { gap: 0.75, borderRadius: ROW_RADIUS + 1, backgroundColor: look.fill }
       : { gap: 2 },
+    menu: { gap: 0, borderRadius: ROW_RADIUS, backgroundColor: look.card },
     row: {
       ...ROW,
       gap: 9,
-      minHeight: look.isIos ? 35 : 38,
+      minHeight: look.isIos ? 37 : 39,
       paddingHorizontal: 11,
-      paddingVertical: 5,
+      paddingVertical: 8,
       borderRadius: look.isIos ? 0 : 3,
       backgroundColor: look.card,
     },

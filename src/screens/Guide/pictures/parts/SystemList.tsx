@@ -40,18 +40,22 @@ function TrailingControl({ control, isTarget }: PictureRow) {
       );
     case 'gear':
       return <Glyph name="settings" size={16} color={look.tint} />;
-    case 'none':
-      return null;
     case undefined:
       return look.isIos && <ChevronRight size={14} color={look.muted} />;
   }
 }
 
-export function SystemList({ rows }: { rows: PictureRow[] }) {
+interface SystemListProps {
+  rows: PictureRow[];
+  /** A menu's rows have no trailing control, and their symbols have no tile. */
+  isMenu?: boolean;
+}
+
+export function SystemList({ rows, isMenu }: SystemListProps) {
   const styles = useStyles();
   const look = useSystemLook();
   return (
-    <View style={styles.list}>
+    <View style={[styles.list, isMenu && styles.menu]}>
       {rows.map((row, index) => (
         <View
           key={row.label}
@@ -66,7 +70,12 @@ export function SystemList({ rows }: { rows: PictureRow[] }) {
             (row.control === 'choice' || row.control === 'gear') && (
               <RadioButton isOn={row.isTarget} />
             )}
-          {row.icon && <AppIcon name={row.icon} />}
+          {row.icon &&
+            (isMenu && row.icon !== 'jotbell' ? (
+              <Glyph name={row.icon} size={15} color={look.text} />
+            ) : (
+              <AppIcon name={row.icon} />
+            ))}
           <View style={styles.texts}>
             <SystemText>{row.label}</SystemText>
             {row.detail !== undefined && (
@@ -75,7 +84,7 @@ export function SystemList({ rows }: { rows: PictureRow[] }) {
               </SystemText>
             )}
           </View>
-          <TrailingControl {...row} />
+          {!isMenu && <TrailingControl {...row} />}
           {row.isTarget && <Highlight radius={ROW_RADIUS} />}
         </View>
       ))}

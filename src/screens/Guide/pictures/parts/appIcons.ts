@@ -21,7 +21,7 @@ const ORANGE = '#F59416';
 const RED = '#F2484B';
 
 /** The color of the launcher icon, which does not follow the accent setting. */
-export const BRAND_COLOR = '#059669';
+export const BRAND_COLOR = '#047857';
 
 export const APP_ICONS: Record<
   Exclude<AppIconName, 'jotbell'>,
