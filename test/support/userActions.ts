@@ -1,0 +1,60 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { performAction } from './renderApp';
+import { getButton, getRow, getTextField, type Name } from './screenQueries';
+
+type Role = 'button' | 'checkbox' | 'radio' | 'switch' | 'tab';
+
+export function pressControl(role: Role, name: Name): Promise<void> {
+  const control = screen.getByRole(role, { name });
+  return performAction(() => fireEvent.press(control));
+}
+
+export const pressButton = (name: Name) => pressControl('button', name);
+
+export const openTab = (name: 'List' | 'Setup' | 'Settings') =>
+  pressControl('tab', name);
+
+/** Presses twice before any promise settles. */
+export function doubleTapButton(name: Name): Promise<void> {
+  const button = getButton(name);
+  return performAction(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+}
+
+/** Replaces the whole text of the to-do field. */
+export const enterText = (text: string) =>
+  performAction(() => fireEvent.changeText(getTextField(), text));
+
+export async function openQuickAdd(text?: string): Promise<void> {
+  await pressButton('Add to-do');
+  if (text !== undefined) {
+    await enterText(text);
+  }
+}
+
+export const openEdit = (text: string) =>
+  performAction(() => fireEvent.press(getRow(text)));
+
+export const openPicker = () => pressButton(/^(Today|Tomorrow), \d/);
+
+/** `wallTime` is a local date and time, such as "2027-03-14T02:30". The picker must be open. */
+export function pickTime(wallTime: string): Promise<void> {
+  const picker = screen.getByTestId('date-time-picker');
+  return performAction(() =>
+    fireEvent(picker, 'change', Date.parse(`${wallTime}Z`)),
+  );
+}
+
+/** The accessibility action that stands for a swipe or a long press. */
+export function runRowAction(
+  text: string,
+  actionName: 'toggle' | 'delete' | 'postpone',
+): Promise<void> {
+  return performAction(() =>
+    fireEvent(getRow(text), 'accessibilityAction', {
+      nativeEvent: { actionName },
+    }),
+  );
+}
