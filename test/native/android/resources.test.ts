@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { getColors } from '../../../src/theme/colors';
+import { FONTS } from '../../../src/theme/typography';
 import { PROJECT_DIRECTORY } from '../support/projectDirectory';
 import {
   KOTLIN_PATHS,
@@ -102,7 +103,7 @@ test.each([
   });
 });
 
-test.each(['Figtree-Medium', 'Figtree-SemiBold', 'Figtree-ExtraBold'])(
+test.each(Object.values(FONTS))(
   'Gradle packages the font %s',
   fontFamily => {
     const [assetDirectory] = listCaptures(
