@@ -74,7 +74,10 @@ test('the image catalog lists exactly the images on disk', () => {
 test('the App Store icon is 1024 pixels square, without alpha', () => {
   const pngColorTypeRgb = 2;
   const png = readFileSync(
-    path.join(IOS_DIRECTORY, 'Jotbell/Images.xcassets/AppIcon.appiconset/AppIcon.png'),
+    path.join(
+      IOS_DIRECTORY,
+      'Jotbell/Images.xcassets/AppIcon.appiconset/AppIcon.png',
+    ),
   );
 
   expect({

@@ -71,7 +71,10 @@ describe.each(['Debug', 'Release'])('%s', configurationName => {
     });
 
     test('names that App Group under the key that Swift reads', () => {
-      const key = readSwiftString('Shared/SnapshotFile.swift', 'appGroupInfoKey');
+      const key = readSwiftString(
+        'Shared/SnapshotFile.swift',
+        'appGroupInfoKey',
+      );
 
       expect(expand(targetName, info[key])).toBe(`group.${appBundleId}`);
     });
@@ -113,7 +116,9 @@ test('the root view mounts the component in app.json', () => {
 test('both registered URL schemes open Quick Add', () => {
   const [{ CFBundleURLSchemes: schemes }] = appInfo.CFBundleURLTypes;
 
-  expect(schemes.map(scheme => [scheme, getLaunchScreen(`${scheme}://add`)])).toEqual([
+  expect(
+    schemes.map(scheme => [scheme, getLaunchScreen(`${scheme}://add`)]),
+  ).toEqual([
     ['jotbell', 'quickAdd'],
     ['app', 'quickAdd'],
   ]);
@@ -138,5 +143,7 @@ test('every Siri phrase names the app, as the build requires', () => {
   );
 
   expect(phrases).not.toHaveLength(0);
-  expect(phrases.filter(text => !text.includes('\\(.applicationName)'))).toEqual([]);
+  expect(
+    phrases.filter(text => !text.includes('\\(.applicationName)')),
+  ).toEqual([]);
 });

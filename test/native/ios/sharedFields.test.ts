@@ -5,7 +5,12 @@ import {
   SHORTCUT_SOURCES,
   SNAPSHOT_FIELDS,
 } from '../support/sharedContract';
-import { findCaptures, listFiles, readIosFile, TARGET_NAMES } from './support/iosFiles';
+import {
+  findCaptures,
+  listFiles,
+  readIosFile,
+  TARGET_NAMES,
+} from './support/iosFiles';
 import {
   getDeclaration,
   listDictionaryKeys,
@@ -17,10 +22,12 @@ import { parseSwiftFiles } from './support/syntaxTree';
 const trees = parseSwiftFiles(listFiles([...TARGET_NAMES], '.swift'));
 
 test('each command type encodes the fields of its schema', () => {
-  const actionFields = listStoredProperties(getDeclaration(trees, 'ActionCommand'));
-  const actionCommands = listRawValues(getDeclaration(trees, 'ReminderAction')).map(
-    type => [type, actionFields],
+  const actionFields = listStoredProperties(
+    getDeclaration(trees, 'ActionCommand'),
   );
+  const actionCommands = listRawValues(
+    getDeclaration(trees, 'ReminderAction'),
+  ).map(type => [type, actionFields]);
   const otherCommands = ['VoiceCommand', 'RefreshCommand']
     .map(name => getDeclaration(trees, name))
     .map(command => [

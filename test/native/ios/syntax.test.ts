@@ -11,7 +11,9 @@ describe.each([
   const filePaths = listFiles([...TARGET_NAMES, 'Shared'], extension);
   const trees = parseSources(
     grammar,
-    filePaths.map(filePath => readIosFile(filePath).replace(CPP_METHOD_PATTERN, '')),
+    filePaths.map(filePath =>
+      readIosFile(filePath).replace(CPP_METHOD_PATTERN, ''),
+    ),
   );
 
   test.each(filePaths)('%s parses', filePath => {

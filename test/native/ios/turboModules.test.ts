@@ -2,11 +2,7 @@ import { readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import { codegenConfig } from '../../../package.json';
 import { generateCodegenArtifacts } from '../support/generateCodegenArtifacts';
-import {
-  findCaptures,
-  listTargetFiles,
-  readIosFile,
-} from './support/iosFiles';
+import { findCaptures, listTargetFiles, readIosFile } from './support/iosFiles';
 import {
   formatForwardingMessage,
   listDeclaredMethods,
@@ -126,7 +122,8 @@ test('Jotbell-Swift.h names only supertypes that SwiftModules.h imports', () => 
   expect(supertypes).toContain('NSObject');
   expect(
     supertypes.filter(
-      name => !importedFrameworks.includes(frameworksByPrefix[name.slice(0, 2)]),
+      name =>
+        !importedFrameworks.includes(frameworksByPrefix[name.slice(0, 2)]),
     ),
   ).toEqual([]);
 });

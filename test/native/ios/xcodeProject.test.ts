@@ -80,10 +80,18 @@ describe.each(TARGET_NAMES)('%s', targetName => {
 });
 
 test('the extension uses no type that only the app compiles', () => {
-  const appTypeNames = listTypeNames(parseSwiftFiles(listFiles(['Jotbell'], '.swift')));
-  const extensionSources = listTargetFiles('JotbellWidgets', '.swift').map(filePath => readIosFile(filePath).replace(APP_ONLY_CODE_PATTERN, ''));
+  const appTypeNames = listTypeNames(
+    parseSwiftFiles(listFiles(['Jotbell'], '.swift')),
+  );
+  const extensionSources = listTargetFiles('JotbellWidgets', '.swift').map(
+    filePath => readIosFile(filePath).replace(APP_ONLY_CODE_PATTERN, ''),
+  );
 
-  const usedNames = findNodes(parseSources('swift', extensionSources), 'simple_identifier', 'type_identifier').map(node => node.text);
+  const usedNames = findNodes(
+    parseSources('swift', extensionSources),
+    'simple_identifier',
+    'type_identifier',
+  ).map(node => node.text);
 
   expect(appTypeNames).toContain('LaunchQueue');
   expect(usedNames.filter(name => appTypeNames.includes(name))).toEqual([]);

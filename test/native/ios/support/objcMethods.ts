@@ -59,12 +59,12 @@ export function listSwiftExports(
   return [...source.matchAll(exportPattern)].map(
     ([, selector = '', parameterList = '']) => ({
       selector,
-      parameters: [...parameterList.matchAll(/(\w+): (?:@escaping )?(\w+)/g)].map(
-        ([, name = '', type = '']) => ({
-          name,
-          type: SWIFT_TO_OBJC_TYPES[type] ?? type,
-        }),
-      ),
+      parameters: [
+        ...parameterList.matchAll(/(\w+): (?:@escaping )?(\w+)/g),
+      ].map(([, name = '', type = '']) => ({
+        name,
+        type: SWIFT_TO_OBJC_TYPES[type] ?? type,
+      })),
     }),
   );
 }
