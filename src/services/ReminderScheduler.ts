@@ -17,8 +17,11 @@ export interface DeliveryRestrictions {
   isBackgroundRestricted: boolean;
 }
 
+/** Each delivery of one tap has the same `commandId`. */
+export type ReminderActionCommand = ReminderActionEvent & { commandId: string };
+
 export type ReminderActionHandler = (
-  event: ReminderActionEvent,
+  event: ReminderActionCommand,
 ) => Promise<void>;
 
 /** Local notifications. Times are epoch milliseconds. */

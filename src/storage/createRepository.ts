@@ -9,10 +9,14 @@ import {
   NewerFormatError,
   removeRecordBatch,
   splitIntoBatches,
+  writeCommandResult,
   writeDeleteAllMarker,
   writeRecordBatch,
   writeSettings,
 } from './storedData';
+
+/** A command is delivered again only until native code has removed it. */
+const MAX_APPLIED_COMMAND_COUNT = 100;
 
 export type LoadFailure = 'unreadable' | 'newerVersion';
 
@@ -41,6 +45,11 @@ export interface Repository {
     createRecords: () => TodoRecord[],
     onProgress?: (fraction: number) => void,
   ): Promise<RecordChange[]>;
+  /** Like `writeRecords`, but does nothing if `commandId` was applied before. */
+  applyCommand(
+    commandId: string,
+    createRecords: () => TodoRecord[],
+  ): Promise<void>;
   /** Skips an id whose to-do was restored in the meantime. */
   removeTombstones(ids: string[]): Promise<void>;
   updateSettings(changes: Partial<Settings>): Promise<void>;
@@ -56,6 +65,7 @@ export function createRepository(
   const unsyncedRecords = new Map<string, TodoRecord>();
   let unreadableIds = new Set<string>();
   let settings = DEFAULT_SETTINGS;
+  let appliedCommandIds: string[] = [];
   let isLoaded = false;
 
   function cacheRecord(record: TodoRecord): void {
@@ -71,6 +81,7 @@ export function createRepository(
     try {
       const stored = await loadStoredData(storage, header => {
         settings = header.settings;
+        appliedCommandIds = header.appliedCommandIds;
         listener.onSettingsChanged(settings, header.areSettingsUnreadable);
       });
       records.clear();
@@ -97,8 +108,7 @@ export function createRepository(
     });
   }
 
-  async function writeBatch(batch: TodoRecord[]): Promise<RecordChange[]> {
-    await writeRecordBatch(storage, batch);
+  function publishStoredBatch(batch: TodoRecord[]): RecordChange[] {
     const changes = batch.map(after => ({
       before: records.get(after.id),
       after,
@@ -125,10 +135,25 @@ export function createRepository(
         const newRecords = createRecords();
         const changes: RecordChange[] = [];
         for (const batch of splitIntoBatches(newRecords)) {
-          changes.push(...(await writeBatch(batch)));
+          await writeRecordBatch(storage, batch);
+          changes.push(...publishStoredBatch(batch));
           onProgress?.(changes.length / newRecords.length);
         }
         return changes;
+      }),
+
+    applyCommand: (commandId, createRecords) =>
+      runAfterLoad(async () => {
+        if (appliedCommandIds.includes(commandId)) {
+          return;
+        }
+        const newRecords = createRecords();
+        const commandIds = [...appliedCommandIds, commandId].slice(
+          -MAX_APPLIED_COMMAND_COUNT,
+        );
+        await writeCommandResult(storage, newRecords, commandIds);
+        appliedCommandIds = commandIds;
+        publishStoredBatch(newRecords);
       }),
 
     removeTombstones: ids =>
@@ -157,8 +182,8 @@ export function createRepository(
     // any later write, and never removes a to-do that was added afterwards.
     deleteAll: () =>
       runAfterLoad(async () => {
-        isLoaded = false;
         await writeDeleteAllMarker(storage);
+        isLoaded = false;
         await loadRecords();
       }),
   };

@@ -1,4 +1,5 @@
 /** The keys and values of the stored format. See docs/formats.md. */
+import * as v from 'valibot';
 import { DEFAULT_SETTINGS, type Settings } from '../domain/settings';
 import type { TodoRecord } from '../domain/todo';
 import type { KeyValueStorage } from '../services/KeyValueStorage';
@@ -9,6 +10,7 @@ const FORMAT_VERSION = 1;
 const FORMAT_VERSION_KEY = 'formatVersion';
 const SETTINGS_KEY = 'settings';
 const DELETE_ALL_KEY = 'deleteAllPending';
+const APPLIED_COMMANDS_KEY = 'appliedCommandIds';
 const RECORD_KEY_PREFIX = 'todo:';
 
 /** Android's SQLite takes 999 keys per call at most. */
@@ -20,6 +22,8 @@ export interface StoredHeader {
   settings: Settings;
   areSettingsUnreadable: boolean;
   isDeleteAllPending: boolean;
+  /** Oldest first. */
+  appliedCommandIds: string[];
 }
 
 export interface StoredRecords {
@@ -42,7 +46,13 @@ export async function readHeader(
     [FORMAT_VERSION_KEY]: version,
     [SETTINGS_KEY]: settingsText,
     [DELETE_ALL_KEY]: deleteAllMarker,
-  } = await storage.getMany([FORMAT_VERSION_KEY, SETTINGS_KEY, DELETE_ALL_KEY]);
+    [APPLIED_COMMANDS_KEY]: commandIdsText,
+  } = await storage.getMany([
+    FORMAT_VERSION_KEY,
+    SETTINGS_KEY,
+    DELETE_ALL_KEY,
+    APPLIED_COMMANDS_KEY,
+  ]);
   if (!version) {
     await storage.setMany({ [FORMAT_VERSION_KEY]: String(FORMAT_VERSION) });
   } else if (Number(version) !== FORMAT_VERSION) {
@@ -57,6 +67,8 @@ export async function readHeader(
     settings: settings ?? DEFAULT_SETTINGS,
     areSettingsUnreadable: settings === null,
     isDeleteAllPending: Boolean(deleteAllMarker),
+    appliedCommandIds:
+      parseJson(v.array(v.string()), commandIdsText ?? '[]') ?? [],
   };
 }
 
@@ -82,19 +94,33 @@ export async function readRecords(
   return { records, unreadableIds };
 }
 
+function serializeRecords(records: TodoRecord[]): Record<string, string> {
+  return Object.fromEntries(
+    records.map(record => [
+      RECORD_KEY_PREFIX + record.id,
+      JSON.stringify(record),
+    ]),
+  );
+}
+
 /** Writes one batch atomically. */
 export function writeRecordBatch(
   storage: KeyValueStorage,
   records: TodoRecord[],
 ): Promise<void> {
-  return storage.setMany(
-    Object.fromEntries(
-      records.map(record => [
-        RECORD_KEY_PREFIX + record.id,
-        JSON.stringify(record),
-      ]),
-    ),
-  );
+  return storage.setMany(serializeRecords(records));
+}
+
+/** Writes a command's records atomically with the ids that mark it as applied. */
+export function writeCommandResult(
+  storage: KeyValueStorage,
+  records: TodoRecord[],
+  appliedCommandIds: string[],
+): Promise<void> {
+  return storage.setMany({
+    ...serializeRecords(records),
+    [APPLIED_COMMANDS_KEY]: JSON.stringify(appliedCommandIds),
+  });
 }
 
 export function removeRecordBatch(

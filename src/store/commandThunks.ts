@@ -7,7 +7,7 @@ import {
   parseLaunchRequest,
   type LaunchRequest,
 } from '../domain/launch';
-import { TEST_REMINDER_ID, type ReminderActionEvent } from '../domain/reminder';
+import { TEST_REMINDER_ID } from '../domain/reminder';
 import { applyReminderAction } from '../domain/reminderActions';
 import { loadTimePhraseParser } from '../domain/loadTimePhraseParser';
 import { isTodo } from '../domain/todo';
@@ -18,6 +18,7 @@ import {
   formatVoiceReply,
   LONG_TEXT_REPLY,
 } from '../domain/voiceReply';
+import type { ReminderActionCommand } from '../services/ReminderScheduler';
 import { readTime, refreshClock } from './clockThunks';
 import type { AppThunk } from './createStore';
 import { refreshPermissions } from './permissionThunks';
@@ -37,15 +38,15 @@ export function handleLaunchRequest(request: LaunchRequest): AppThunk<void> {
   };
 }
 
-export function handleReminderAction(event: ReminderActionEvent): AppThunk {
+export function handleReminderAction(event: ReminderActionCommand): AppThunk {
   return async (dispatch, _getState, { services, repository }) => {
-    const { action, todoId } = event;
+    const { action, commandId, todoId } = event;
     if (action === 'open') {
       const url = getTodoUrl(todoId);
       dispatch(handleLaunchRequest({ url, sharedText: '', source: 'widget' }));
       return;
     }
-    await repository.writeRecords(() =>
+    await repository.applyCommand(commandId, () =>
       applyReminderAction(
         repository.getRecord(todoId),
         event,
@@ -74,7 +75,7 @@ function getSpokenFields({
   };
 }
 
-/** Resolves to the spoken reply. The command's id becomes the to-do's, so a replay adds nothing. */
+/** Resolves to the spoken reply. The command's id becomes the to-do's. */
 export function handleVoiceRequest(
   request: VoiceRequest,
 ): AppThunk<Promise<string>> {
@@ -97,7 +98,7 @@ export function handleVoiceRequest(
       await dispatch(getSpokenFields(request)),
       selectSettings(getState()),
     );
-    await repository.writeRecords(() =>
+    await repository.applyCommand(commandId, () =>
       repository.getRecord(commandId)
         ? []
         : [createTodo(commandId, fields, readTime(services.clock))],

@@ -15,36 +15,37 @@ export function createSyncRunner(
 ): () => Promise<void> {
   let currentRun = Promise.resolve();
   let queuedRun: Promise<void> | null = null;
-
-  async function awaitCall<T>(call: Promise<T>): Promise<T> {
-    try {
-      return await withTimeout(call);
-    } catch (error) {
-      if (error instanceof TimeoutError) {
-        requestRunAfter(call);
-      }
-      throw error;
-    }
-  }
-
-  // A call that timed out can still take effect, and undo a later run's work.
-  // One run follows it, but not a chain of them when every call is that slow.
-  let canRunAfterTimeout = true;
-  function requestRunAfter(call: Promise<unknown>): void {
-    const onSettled = () => {
-      if (canRunAfterTimeout) {
-        canRunAfterTimeout = false;
-        void queueRun();
-      }
-    };
-    call.then(onSettled, onSettled);
-  }
+  let requestCount = 0;
+  let servedRequestCount = 0;
 
   async function runJob(): Promise<void> {
     queuedRun = null;
+    const isFollowUp = servedRequestCount === requestCount;
+    const initialRequestCount = requestCount;
+    servedRequestCount = requestCount;
+
+    // A call that timed out can still take effect, and undo a later run's work,
+    // so a run follows it. A follow-up needs none of its own unless a request
+    // has come since: a service that is always slow would cause endless runs.
+    function followUpLateCall(): void {
+      if (!isFollowUp || requestCount > initialRequestCount) {
+        void queueRun();
+      }
+    }
+
+    async function awaitCall<T>(call: Promise<T>): Promise<T> {
+      try {
+        return await withTimeout(call);
+      } catch (error) {
+        if (error instanceof TimeoutError) {
+          call.then(followUpLateCall, followUpLateCall);
+        }
+        throw error;
+      }
+    }
+
     try {
       await job(awaitCall);
-      canRunAfterTimeout = true;
     } catch (error) {
       console.warn(`${name} failed and will be retried`, error);
     }
@@ -59,7 +60,7 @@ export function createSyncRunner(
   }
 
   return () => {
-    canRunAfterTimeout = true;
+    requestCount += 1;
     return queueRun();
   };
 }

@@ -152,13 +152,7 @@ async function syncTombstones(
     });
   } finally {
     if (finished.length > 0) {
-      // A voice command that is still queued would add its to-do again.
-      const commands = await source.listQueuedCommands();
-      await source.removeTombstones(
-        finished
-          .map(({ id }) => id)
-          .filter(id => !commands.some(command => command.todoId === id)),
-      );
+      await source.removeTombstones(finished.map(({ id }) => id));
     }
   }
 }

@@ -46,7 +46,6 @@ export async function syncReminders({
   // The order matters. Native code queues a snooze before it schedules it, and
   // a reminder that fires after `time` is read must already be in `pending`.
   const pending = await awaitCall(scheduler.pending());
-  const delivered = await awaitCall(scheduler.listDelivered());
   const commands = await source.listQueuedCommands();
   const time = source.getTime();
 
@@ -73,18 +72,25 @@ export async function syncReminders({
     !isSameReminder(reminder, pendingById.get(reminder.id)) ||
     (shouldReplaceAll && reminder.dueAt > time.nowMs + MINUTE_MS);
 
+  const cancelReminders = (reminders: Reminder[]) =>
+    runForEach(reminders, ({ id }) => awaitCall(scheduler.cancel(id)));
+  const isPendingAtOtherTime = ({ id, dueAt }: Reminder) =>
+    pendingById.has(id) && pendingById.get(id)?.dueAt !== dueAt;
+
   // Cancelling comes first, and must succeed, to stay under the system's limit.
-  await runForEach(
-    pending.filter(({ id }) => !expectedIds.has(id)),
-    ({ id }) => awaitCall(scheduler.cancel(id)),
-  );
+  await cancelReminders(pending.filter(({ id }) => !expectedIds.has(id)));
   await runForEach(planned.filter(needsScheduling), async reminder => {
     const result = await awaitCall(scheduleReminder(scheduler, reminder));
     if (result === 'denied') {
       source.reportDeniedPermission();
+      // These would alert at their old time once the permission returns.
+      await cancelReminders(planned.filter(isPendingAtOtherTime));
       return 'stop';
     }
   });
+
+  // Read last, because an obsolete reminder can fire until it is cancelled.
+  const delivered = await awaitCall(scheduler.listDelivered());
   await runForEach(
     delivered.filter(
       reminder => !isProtected(reminder) && !isCurrent(reminder),

@@ -10,6 +10,10 @@ export function createWidgetSync(
 ): (awaitCall: AwaitCall) => Promise<void> {
   let publishedContent: string | null = null;
 
+  function forgetContent(): void {
+    publishedContent = null;
+  }
+
   return async function syncWidgets(awaitCall) {
     const snapshot = createWidgetSnapshot(
       source.getOpenTodos(),
@@ -19,16 +23,13 @@ export function createWidgetSync(
     if (content === publishedContent) {
       return;
     }
-    // Until a call succeeds, the file may hold any snapshot that was sent.
-    publishedContent = null;
+    publishedContent = content;
     const call = publisher.publishSnapshot(snapshot);
     try {
       await awaitCall(call);
-      publishedContent = content;
     } catch (error) {
-      const forgetContent = () => {
-        publishedContent = null;
-      };
+      // A call that timed out can still overwrite a later snapshot.
+      forgetContent();
       call.then(forgetContent, forgetContent);
       throw error;
     }
