@@ -37,7 +37,8 @@ export async function openQuickAdd(text?: string): Promise<void> {
 export const openEdit = (text: string) =>
   performAction(() => fireEvent.press(getRow(text)));
 
-export const openPicker = () => pressButton(/^(Today|Tomorrow), \d/);
+/** Presses the time row, whose label is like "Today, 2:15 PM, Wednesday". */
+export const openPicker = () => pressButton(/^(Today|Tomorrow), .+, \w+day/);
 
 /** `wallTime` is a local date and time, such as "2027-03-14T02:30". The picker must be open. */
 export function pickTime(wallTime: string): Promise<void> {
