@@ -54,6 +54,19 @@ export function createCalendarStore(provider: CalendarProvider): CalendarStore {
     return { eventId, calendarId };
   }
 
+  // Removing an id that an account sync has just replaced does nothing, and
+  // reports no error, so a search checks the result.
+  async function removeEvent(
+    { eventId }: ProviderEvent,
+    options: EventSearchOptions,
+  ): Promise<void> {
+    await provider.removeEvent(eventId);
+    const remainingEvent = await findOwnEvent(null, options);
+    if (remainingEvent && remainingEvent.eventId !== eventId) {
+      await removeEvent(remainingEvent, options);
+    }
+  }
+
   return {
     listWritable: () => runWithAccess(() => provider.listWritableCalendars()),
 
@@ -97,7 +110,7 @@ export function createCalendarStore(provider: CalendarProvider): CalendarStore {
         if (!event) {
           return 'gone';
         }
-        await provider.removeEvent(event.eventId);
+        await removeEvent(event, options);
         return 'deleted';
       }),
   };

@@ -1,5 +1,6 @@
 import { createRuntime } from '../../src/createRuntime';
 import { HOUR_MS, MINUTE_MS } from '../../src/domain/durations';
+import { tickClock } from '../../src/store/clockThunks';
 import { deleteAllData } from '../../src/store/settingsThunks';
 import {
   addTodo,
@@ -158,13 +159,31 @@ describe('reminder sync', () => {
     expect(phone.state.deliveredReminders).toEqual([]);
   });
 
-  test('follows a save although the next Delete all fails', async () => {
-    phone.calls.fail('storage.setMany', { skipCount: 1, count: 1 });
-
-    const saving = saveTodo('Buy milk');
+  test('continues after Delete all failed to start', async () => {
+    const repeatRule = { unit: 'hour', interval: 1, weekdays: [] };
+    await runThunk(editTodo(await saveTodo('Stretch'), { repeatRule }));
+    phone.calls.fail('storage.setMany', { count: 1 });
     await expect(dispatch(deleteAllData())).rejects.toThrow();
-    await saving;
+    phone.advanceClock(2 * HOUR_MS);
 
-    expect(listPendingTitles()).toEqual(['Buy milk']);
+    await runThunk(tickClock());
+
+    expect(listPendingTitles()).toEqual(['Stretch']);
+  });
+});
+
+describe('calendar sync', () => {
+  test('removes an event whose id changes during the removal', async () => {
+    const todoId = await saveTodo();
+    await runThunk(editTodo(todoId, { writeToCalendar: true }));
+    phone.calls.intercept(
+      'calendarProvider.removeEvent',
+      ({ args }) => void phone.reassignEventId(args[0]),
+      { count: 1 },
+    );
+
+    await runThunk(deleteTodo(todoId));
+
+    expect(phone.state.events).toEqual([]);
   });
 });
