@@ -1,0 +1,27 @@
+import type { GuideId } from '../../src/domain/guideIds';
+import { getGuide } from '../../src/guides/getGuide';
+import type { ScreenState } from './ScreenState';
+
+const GUIDE_IDS: GuideId[] = [
+  'actionButton',
+  'backTap',
+  'controlCenter',
+  'lockButton',
+  'voice',
+  'homeWidget',
+  'lockWidget',
+  'googleCalendar',
+  'timeTree',
+];
+
+export const SETUP_STATES: ScreenState[] = [
+  { name: 'setup', isLong: true, open: app => app.openTab('Setup') },
+  ...GUIDE_IDS.map((guideId): ScreenState => ({
+    name: `guide-${guideId}`,
+    isLong: true,
+    open: async app => {
+      await app.openTab('Setup');
+      await app.press(new RegExp(`^${getGuide(guideId, app.platform).title},`));
+    },
+  })),
+];
