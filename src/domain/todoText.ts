@@ -6,11 +6,12 @@ export function getTextLength(text: string): number {
 }
 
 export function isValidText(text: string): boolean {
-  const trimmedText = text.trim();
-  // A code point is one or two UTF-16 code units, so short text needs no count.
-  return trimmedText.length <= MAX_TEXT_LENGTH
-    ? trimmedText !== ''
-    : getTextLength(trimmedText) <= MAX_TEXT_LENGTH;
+  // A code point is one or two UTF-16 code units, so most text needs no count.
+  const unitCount = text.trim().length;
+  if (unitCount === 0 || unitCount > 2 * MAX_TEXT_LENGTH) {
+    return false;
+  }
+  return unitCount <= MAX_TEXT_LENGTH || getTextLength(text) <= MAX_TEXT_LENGTH;
 }
 
 /** Returns the stored form of `text`. Throws when it is empty or too long. */

@@ -16,9 +16,19 @@ export type BackupProblem =
   /** `path` is the dotted path of the first invalid value, such as "todos.3.dueAt". */
   | { cause: 'invalidValue'; path: string };
 
-const headerSchema = v.object({
-  format: v.literal(BACKUP_FORMAT),
-  version: v.number(),
+/** How every exported file starts, without its whitespace. */
+const FILE_PREFIX = `{"format":"${BACKUP_FORMAT}"`;
+
+/** UTF-16 text that was decoded as UTF-8 has a NUL beside each ASCII character. */
+const UTF16_FORMAT_NAME = [...BACKUP_FORMAT].join('\0');
+
+/** Decoding puts U+FFFD in place of bytes that are not UTF-8. */
+const REPLACEMENT_CHARACTER = '\ufffd';
+
+const headerSchema = v.object({ format: v.literal(BACKUP_FORMAT) });
+
+const newerVersionSchema = v.object({
+  version: v.pipe(v.number(), v.gtValue(BACKUP_VERSION)),
 });
 
 const backupSchema = v.object({
@@ -40,18 +50,22 @@ export function serializeBackup(
     settings,
     todos,
   });
-  return JSON.stringify({ format: BACKUP_FORMAT, ...content }, null, 2);
+  const text = JSON.stringify({ format: BACKUP_FORMAT, ...content }, null, 2);
+  // The escape keeps a to-do's own U+FFFD distinct from a decoding error.
+  return text.replaceAll(REPLACEMENT_CHARACTER, '\\ufffd');
 }
 
 function diagnoseInvalidJson(text: string): BackupProblem {
   if (text === '') {
     return { cause: 'empty' };
   }
-  // UTF-16 text that was decoded as UTF-8 has a NUL beside each ASCII character.
-  if (text.includes('{\0')) {
+  if (text.includes(UTF16_FORMAT_NAME)) {
     return { cause: 'notUtf8' };
   }
-  return { cause: text.includes(BACKUP_FORMAT) ? 'truncated' : 'foreign' };
+  const start = text.slice(0, 2 * FILE_PREFIX.length).replace(/\s/g, '');
+  const isBackup =
+    FILE_PREFIX.startsWith(start) || text.includes(`"${BACKUP_FORMAT}"`);
+  return { cause: isBackup ? 'truncated' : 'foreign' };
 }
 
 function keepNewestPerId(todos: BackupTodo[]): BackupTodo[] {
@@ -76,8 +90,11 @@ export function parseBackup(fileText: string): Backup | BackupProblem {
   if (!v.is(headerSchema, json)) {
     return { cause: 'foreign' };
   }
-  if (json.version > BACKUP_VERSION) {
+  if (v.is(newerVersionSchema, json)) {
     return { cause: 'newerVersion' };
+  }
+  if (text.includes(REPLACEMENT_CHARACTER)) {
+    return { cause: 'notUtf8' };
   }
   const result = v.safeParse(backupSchema, json, { abortEarly: true });
   if (!result.success) {

@@ -33,15 +33,22 @@ function createIntegerSchema(min: number, max: number) {
   );
 }
 
-export const instantSchema = createStringSchema(text =>
-  INSTANT_PATTERN.test(text),
-);
+/** `Date` reads 31 February as 3 March, so the day must survive parsing. */
+function isInstant(text: string): boolean {
+  const day = Number(text.slice(8, 10));
+  return (
+    INSTANT_PATTERN.test(text) &&
+    (day <= 28 || new Date(text).getUTCDate() === day)
+  );
+}
+
+export const instantSchema = createStringSchema(isInstant);
 const idSchema = createStringSchema(text => ID_PATTERN.test(text));
 const nullableStringSchema = v.nullable(v.string());
 const wallTimeSchema = createIntegerSchema(-MAX_WALL_TIME_MS, MAX_WALL_TIME_MS);
 const realertIntervalSchema = v.nullable(v.picklist(REALERT_INTERVAL_OPTIONS));
 
-const repeatSchema = v.object({
+const repeatFieldsSchema = v.object({
   unit: v.picklist(REPEAT_UNITS),
   interval: createIntegerSchema(1, MAX_REPEAT_INTERVAL),
   weekdays: v.pipe(
@@ -52,7 +59,12 @@ const repeatSchema = v.object({
   occurrenceMs: wallTimeSchema,
 });
 
-export const backupTodoSchema = v.object({
+const repeatSchema = v.pipe(
+  repeatFieldsSchema,
+  v.check(({ anchorMs, occurrenceMs }) => anchorMs <= occurrenceMs),
+);
+
+const portableTodoEntries = {
   id: idSchema,
   text: createStringSchema(isValidText),
   dueAt: instantSchema,
@@ -64,10 +76,22 @@ export const backupTodoSchema = v.object({
   createdAt: instantSchema,
   updatedAt: instantSchema,
   doneAt: v.nullable(instantSchema),
-}) satisfies v.GenericSchema<unknown, BackupTodo>;
+};
+
+export const backupTodoSchema = v.pipe(
+  v.object({
+    ...portableTodoEntries,
+    // The length limit ignores padding, which could exceed what Android can read back.
+    text: v.pipe(portableTodoEntries.text, v.trim()),
+  }),
+  v.forward(
+    v.check(({ status, doneAt }) => status === 'open' || doneAt !== null),
+    ['doneAt'],
+  ),
+) satisfies v.GenericSchema<unknown, BackupTodo>;
 
 const todoSchema = v.object({
-  ...backupTodoSchema.entries,
+  ...portableTodoEntries,
   notificationId: nullableStringSchema,
   calendarEventId: nullableStringSchema,
   calendarId: nullableStringSchema,
