@@ -116,7 +116,11 @@ export function formatSpokenTime(epochMs: number, time: TimeContext): string {
       return clockTime;
     case 1:
       return `${clockTime} tomorrow`;
-    default:
-      return `${clockTime} on ${formatDate(epochMs, time, 'dddd, MMMM D')}`;
+    default: {
+      const template = isCurrentYear(epochMs, time)
+        ? 'dddd, MMMM D'
+        : 'dddd, MMMM D, YYYY';
+      return `${clockTime} on ${formatDate(epochMs, time, template)}`;
+    }
   }
 }

@@ -1,6 +1,10 @@
 import { toIsoString, type TimeContext, type TimeZone } from './localTime';
 import type { ReminderActionEvent } from './reminder';
-import { findLatestOccurrence, getNextOccurrence } from './repeat';
+import {
+  findLatestOccurrence,
+  getNearestOccurrence,
+  getNextOccurrence,
+} from './repeat';
 import { isTodo, type Todo, type TodoRecord } from './todo';
 import { advanceSeries, markDone, snoozeTodo } from './todoChanges';
 
@@ -36,7 +40,8 @@ export function findRemindedTodo(
   return {
     ...record,
     dueAt: toIsoString(scheduledDueAt),
-    repeat: occurrence?.repeat ?? record.repeat,
+    // After travel west, the notification precedes its own occurrence.
+    repeat: getNearestOccurrence(record.repeat, scheduledDueAt, zone).repeat,
     snoozeCount: 0,
   };
 }

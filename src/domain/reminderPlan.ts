@@ -50,22 +50,23 @@ function findNextOccurrenceSlot(
   };
 }
 
+/** The due time that follow-up alerts count from. An ignored repeat's is its latest occurrence. */
+function getAlertedDueAtMs(todo: Todo, { nowMs, zone }: TimeContext): number {
+  const latest = todo.repeat && findLatestOccurrence(todo.repeat, nowMs, zone);
+  return Math.max(Date.parse(todo.dueAt), latest?.dueAtMs ?? -Infinity);
+}
+
 /** Lists a to-do's coming follow-up alerts. They end at its next occurrence. */
 function listFollowUpSlots(todo: Todo, time: TimeContext): Slot[] {
   if (todo.realertIntervalMinutes === null) {
     return [];
   }
-  const { nowMs, zone } = time;
   const intervalMs = todo.realertIntervalMinutes * MINUTE_MS;
-  const latest = todo.repeat && findLatestOccurrence(todo.repeat, nowMs, zone);
-  const scheduledDueAt = Math.max(
-    Date.parse(todo.dueAt),
-    latest?.dueAtMs ?? -Infinity,
-  );
+  const scheduledDueAt = getAlertedDueAtMs(todo, time);
   const endMs = findNextOccurrenceSlot(todo, time)?.firesAtMs ?? Infinity;
   const elapsedCount = Math.max(
     0,
-    Math.floor((nowMs - scheduledDueAt) / intervalMs),
+    Math.floor((time.nowMs - scheduledDueAt) / intervalMs),
   );
   return Array.from({ length: MAX_EXTRA_COUNT }, (_, index): Slot => {
     const firesAtMs = scheduledDueAt + (elapsedCount + index + 1) * intervalMs;
@@ -88,20 +89,25 @@ function shareFollowUpSlots(
 }
 
 /** Picks the to-dos that are due nearest to now, on either side of it. */
-function pickFollowedTodos(todos: Todo[], nowMs: number): Todo[] {
+function pickFollowedTodos(todos: Todo[], time: TimeContext): Todo[] {
   const alertingTodos = todos.filter(
     todo => todo.realertIntervalMinutes !== null,
   );
-  const index = countDueBy(alertingTodos, nowMs);
-  const getDistanceMs = (todo: Todo) =>
-    Math.abs(Date.parse(todo.dueAt) - nowMs);
-  return alertingTodos
-    .slice(
-      Math.max(0, index - MAX_FOLLOWED_TODO_COUNT),
-      index + MAX_FOLLOWED_TODO_COUNT,
-    )
-    .sort((left, right) => getDistanceMs(left) - getDistanceMs(right))
-    .slice(0, MAX_FOLLOWED_TODO_COUNT);
+  const upcomingIndex = countDueBy(alertingTodos, time.nowMs);
+  const startIndex = Math.max(0, upcomingIndex - MAX_FOLLOWED_TODO_COUNT);
+  const candidates = [
+    // However old a repeat's `dueAt` is, its latest occurrence can be near.
+    ...alertingTodos.slice(0, startIndex).filter(todo => todo.repeat),
+    ...alertingTodos.slice(startIndex, upcomingIndex + MAX_FOLLOWED_TODO_COUNT),
+  ];
+  return candidates
+    .map(todo => ({
+      todo,
+      distanceMs: Math.abs(getAlertedDueAtMs(todo, time) - time.nowMs),
+    }))
+    .sort((left, right) => left.distanceMs - right.distanceMs)
+    .slice(0, MAX_FOLLOWED_TODO_COUNT)
+    .map(({ todo }) => todo);
 }
 
 function formatBody(slot: Slot, isLast: boolean, time: TimeContext): string {
@@ -157,7 +163,7 @@ export function planReminders(
     MAX_EXTRA_COUNT,
   );
   const followUpSlots = shareFollowUpSlots(
-    pickFollowedTodos(todosWithExtras, time.nowMs),
+    pickFollowedTodos(todosWithExtras, time),
     MAX_EXTRA_COUNT - occurrenceSlots.length,
     time,
   );

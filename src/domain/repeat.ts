@@ -127,3 +127,17 @@ export function findLatestOccurrence(
   }
   return latest;
 }
+
+/** Returns the occurrence, current or later, that is due nearest to `epochMs`. */
+export function getNearestOccurrence(
+  repeat: Repeat,
+  epochMs: number,
+  zone: TimeZone,
+): Occurrence {
+  const previous = findLatestOccurrence(repeat, epochMs, zone) ?? {
+    dueAtMs: getOccurrenceDueAtMs(repeat, zone),
+    repeat,
+  };
+  const next = getNextOccurrence(repeat, epochMs, zone);
+  return next.dueAtMs - epochMs < epochMs - previous.dueAtMs ? next : previous;
+}

@@ -18,8 +18,8 @@ const BASE_LETTERS: Record<string, string> = {
 
 function foldText(text: string): string {
   return text
+    .normalize('NFKD')
     .toLowerCase()
-    .normalize('NFD')
     .replace(
       /[\u0300-\u036f]|[ßđıłøς’]/g,
       letter => BASE_LETTERS[letter] ?? '',
