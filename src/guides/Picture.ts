@@ -10,7 +10,6 @@ export type AppIconName =
   | 'flashlight'
   | 'jotbell'
   | 'mail'
-  | 'music'
   | 'quickAdd'
   | 'settings'
   | 'siri'

@@ -122,7 +122,17 @@ test('Open Settings opens the system settings on Android', async ({ page }) => {
   await pollPhoneState(page, 'openedLinks').toEqual(['systemSettings']);
 });
 
-test('a link that fails shows an error', async ({ page }) => {
+test('a link that nothing opens shows an error', async ({ page }) => {
+  const app = await openGuide(page, 'ios', 'Back Tap');
+  // The fake resolves to false for a target of the other platform.
+  await page.evaluate(() => (window.fakePhone.state.platform = 'android'));
+
+  await getButton(app, 'Open Shortcuts').click();
+
+  await expect(app.getByRole('status')).toContainText("Couldn't open that");
+});
+
+test('a link that rejects shows an error', async ({ page }) => {
   const app = await openGuide(page, 'ios', 'Back Tap');
   await page.evaluate(() => window.fakePhone.calls.fail('linkOpener'));
 

@@ -4,7 +4,8 @@ import type { Guide, GuideStep } from '../Guide';
 
 const QUICK_ADD_ICON_STEP: GuideStep = {
   instruction: 'Turn on the *Add to-do* icon',
-  detail: 'This shortcut can only open an app, so Quick Add gets an icon of its own.',
+  detail:
+    'This shortcut can only open an app, so Quick Add gets an icon of its own.',
   picture: { kind: 'homeScreen', scene: 'quickAdd' },
   hasQuickAddIconSwitch: true,
 };
@@ -21,7 +22,8 @@ export const actionButton: Guide = {
   summary: 'Press twice to add a to-do',
   note: {
     title: 'For Samsung Galaxy phones',
-    message: 'On a Pixel, use Quick Tap. On other phones, search Settings for “double press”.',
+    message:
+      'On a Pixel, use Quick Tap. On other phones, search Settings for “double press”.',
   },
   action: OPEN_ANDROID_SETTINGS,
   steps: [
@@ -40,7 +42,12 @@ export const actionButton: Guide = {
       detail: 'Older phones call it Side key.',
       picture: createListPicture(
         'Side button',
-        { label: 'Double press', detail: 'Camera', control: 'switch', isTarget: true },
+        {
+          label: 'Double press',
+          detail: 'Camera',
+          control: 'switch',
+          isTarget: true,
+        },
         { label: 'Long press', detail: 'Power off menu' },
       ),
     },
@@ -89,7 +96,12 @@ export const backTap: Guide = {
       picture: createListPicture(
         'Jotbell',
         { label: 'Jotbell', icon: 'jotbell', control: 'choice' },
-        { label: 'Add to-do', icon: 'quickAdd', control: 'choice', isTarget: true },
+        {
+          label: 'Add to-do',
+          icon: 'quickAdd',
+          control: 'choice',
+          isTarget: true,
+        },
         { label: 'Speak a to-do', icon: 'speak', control: 'choice' },
       ),
     },
@@ -105,7 +117,8 @@ export const lockButton: Guide = {
   summary: 'In a corner of the lock screen',
   note: {
     title: 'For Samsung Galaxy phones',
-    message: 'A Pixel allows only its own shortcuts there. Use the Quick Settings tile instead.',
+    message:
+      'A Pixel allows only its own shortcuts there. Use the Quick Settings tile instead.',
   },
   steps: [
     QUICK_ADD_ICON_STEP,

@@ -1,12 +1,21 @@
 import { OPEN_ANDROID_SETTINGS } from '../actions';
-import { createGoogleCalendarGuide, createTimeTreeGuide } from '../createCalendarGuides';
+import {
+  createGoogleCalendarGuide,
+  createTimeTreeGuide,
+} from '../createCalendarGuides';
 import { createListPicture } from '../createListPicture';
 
 export const googleCalendar = createGoogleCalendarGuide([
   {
-    instruction: "In the Google Calendar app's settings, turn on *Sync* for Jotbell",
-    detail: "If it isn't listed, tap Show more, or check that your Google account is on this phone.",
-    action: { kind: 'openLink', label: 'Open account settings', target: 'accountSettings' },
+    instruction:
+      "In the Google Calendar app's settings, turn on *Sync* for Jotbell",
+    detail:
+      "If it isn't listed, tap Show more, or check that your Google account is on this phone.",
+    action: {
+      kind: 'openLink',
+      label: 'Open account settings',
+      target: 'accountSettings',
+    },
     picture: createListPicture(
       'Jotbell',
       { label: 'Sync', control: 'switch', isTarget: true },
@@ -19,7 +28,11 @@ export const googleCalendar = createGoogleCalendarGuide([
     picture: createListPicture(
       'General',
       { label: 'Show week number', control: 'switch' },
-      { label: 'Share Google Calendar data with other apps', control: 'switch', isTarget: true },
+      {
+        label: 'Share Google Calendar data with other apps',
+        control: 'switch',
+        isTarget: true,
+      },
     ),
   },
 ]);

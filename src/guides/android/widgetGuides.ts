@@ -1,7 +1,11 @@
 import { OPEN_ANDROID_SETTINGS } from '../actions';
 import { createListPicture } from '../createListPicture';
 import type { Guide } from '../Guide';
-import { HOME_WIDGET_SUMMARY, LOCK_WIDGET_SUMMARY, USE_HOME_WIDGET_STEP } from '../widgetSteps';
+import {
+  HOME_WIDGET_SUMMARY,
+  LOCK_WIDGET_SUMMARY,
+  USE_HOME_WIDGET_STEP,
+} from '../widgetSteps';
 
 export const homeWidget: Guide = {
   title: 'Home widget',
@@ -39,7 +43,8 @@ export const lockWidget: Guide = {
   minVersion: { value: 36, name: 'Android 16' },
   note: {
     title: 'Mainly for Pixel phones',
-    message: 'If your phone has no lock screen widgets, Next to-do also fits on the home screen.',
+    message:
+      'If your phone has no lock screen widgets, Next to-do also fits on the home screen.',
   },
   action: OPEN_ANDROID_SETTINGS,
   steps: [
@@ -54,14 +59,19 @@ export const lockWidget: Guide = {
       ),
     },
     {
-      instruction: 'Swipe left on the lock screen, then touch and hold to add a widget',
+      instruction:
+        'Swipe left on the lock screen, then touch and hold to add a widget',
       picture: { kind: 'lockScreen', scene: 'widgetPage' },
     },
     {
       instruction: 'Under *Jotbell*, add *Next to-do*',
       detail: 'Anyone who sees your lock screen can read this to-do.',
       picture: { kind: 'gallery', scene: 'nextWidget' },
-      action: { kind: 'addWidget', label: 'Add widget to home screen', widgetKind: 'next' },
+      action: {
+        kind: 'addWidget',
+        label: 'Add widget to home screen',
+        widgetKind: 'next',
+      },
     },
   ],
 };

@@ -1,4 +1,8 @@
-import { IOS_SETTINGS_DETAIL, OPEN_IOS_SETTINGS, OPEN_SHORTCUTS } from '../actions';
+import {
+  IOS_SETTINGS_DETAIL,
+  OPEN_IOS_SETTINGS,
+  OPEN_SHORTCUTS,
+} from '../actions';
 import { createListPicture } from '../createListPicture';
 import type { Guide } from '../Guide';
 
@@ -34,7 +38,12 @@ export const actionButton: Guide = {
       detail: INTENT_CHOICE_DETAIL,
       picture: createListPicture(
         'Jotbell',
-        { label: 'Add to-do', icon: 'quickAdd', control: 'choice', isTarget: true },
+        {
+          label: 'Add to-do',
+          icon: 'quickAdd',
+          control: 'choice',
+          isTarget: true,
+        },
         { label: 'Open Quick Add', icon: 'jotbell', control: 'choice' },
       ),
     },
@@ -51,7 +60,8 @@ export const backTap: Guide = {
   action: OPEN_SHORTCUTS,
   steps: [
     {
-      instruction: 'In Shortcuts, tap *+*, search for Jotbell and tap *Add to-do*',
+      instruction:
+        'In Shortcuts, tap *+*, search for Jotbell and tap *Add to-do*',
       detail: INTENT_CHOICE_DETAIL,
       picture: { kind: 'shortcutEditor', scene: 'search' },
     },
@@ -111,7 +121,8 @@ export const voice: Guide = {
     },
     {
       instruction: 'When Siri asks, say what to do and when',
-      detail: 'Siri tells you when the reminder will ring. Jotbell stays closed.',
+      detail:
+        'Siri tells you when the reminder will ring. Jotbell stays closed.',
       picture: {
         kind: 'voice',
         speech: 'Buy milk at 6',

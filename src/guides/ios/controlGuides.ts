@@ -23,7 +23,8 @@ export const controlCenter: Guide = {
       picture: { kind: 'controlCenter', scene: 'addControl' },
     },
     {
-      instruction: 'Search for Jotbell, then choose *Add to-do* from the results',
+      instruction:
+        'Search for Jotbell, then choose *Add to-do* from the results',
       picture: { kind: 'gallery', scene: 'control' },
     },
     {
@@ -39,12 +40,14 @@ export const lockButton: Guide = {
   minVersion: CONTROLS_VERSION,
   note: {
     title: 'For iPhones with Face ID',
-    message: 'With a Home button, or before iOS 18, use the round Add to-do lock widget instead.',
+    message:
+      'With a Home button, or before iOS 18, use the round Add to-do lock widget instead.',
   },
   steps: [
     CUSTOMIZE_LOCK_SCREEN_STEP,
     {
-      instruction: 'Tap *−* to remove a bottom button, then tap *+* in its place',
+      instruction:
+        'Tap *−* to remove a bottom button, then tap *+* in its place',
       picture: { kind: 'lockButtons', scene: 'replace' },
     },
     {

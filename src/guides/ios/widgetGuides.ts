@@ -1,5 +1,9 @@
 import type { Guide } from '../Guide';
-import { HOME_WIDGET_SUMMARY, LOCK_WIDGET_SUMMARY, USE_HOME_WIDGET_STEP } from '../widgetSteps';
+import {
+  HOME_WIDGET_SUMMARY,
+  LOCK_WIDGET_SUMMARY,
+  USE_HOME_WIDGET_STEP,
+} from '../widgetSteps';
 import { CUSTOMIZE_LOCK_SCREEN_STEP } from './controlGuides';
 
 export const homeWidget: Guide = {
@@ -43,7 +47,7 @@ export const lockWidget: Guide = {
     },
     {
       instruction: 'Choose *Jotbell*, then *Next to-do*',
-detail: 'The round Add to-do widget beside it opens Quick Add.',
+      detail: 'The round Add to-do widget beside it opens Quick Add.',
       picture: { kind: 'gallery', scene: 'nextWidget' },
     },
     {

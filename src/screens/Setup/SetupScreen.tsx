@@ -1,9 +1,9 @@
 import Calendar from 'lucide-react-native/icons/calendar';
+import Clock from 'lucide-react-native/icons/clock';
+import ExternalLink from 'lucide-react-native/icons/external-link';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
-import Link from 'lucide-react-native/icons/link';
 import Lock from 'lucide-react-native/icons/lock';
 import Mic from 'lucide-react-native/icons/mic';
-import PanelTop from 'lucide-react-native/icons/panel-top';
 import Pointer from 'lucide-react-native/icons/pointer';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Smartphone from 'lucide-react-native/icons/smartphone';
@@ -50,7 +50,7 @@ export function SetupScreen() {
       </CardSection>
       <CardSection label="Widgets">
         <GuideCard guideId="homeWidget" icon={LayoutGrid} />
-        <GuideCard guideId="lockWidget" icon={PanelTop} />
+        <GuideCard guideId="lockWidget" icon={Clock} />
       </CardSection>
       <CardSection label="Calendars">
         <GuideCard guideId="googleCalendar" icon={Calendar} />
@@ -60,7 +60,7 @@ export function SetupScreen() {
         label="Other apps"
         footnote="Any shortcut or automation app can open this link to start Quick Add."
       >
-        <Row icon={Link} title="Link">
+        <Row icon={ExternalLink} title="Link">
           <AppText selectable variant="control" color="accentStrong">
             jotbell://add
           </AppText>

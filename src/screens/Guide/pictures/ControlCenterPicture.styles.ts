@@ -25,7 +25,7 @@ export const styles = StyleSheet.create({
     paddingBottom: 11,
     backgroundColor: WHITE,
   },
-  display: { height: 62 },
-  music: { height: 42 },
+  brightness: { height: 62 },
+  volume: { height: 42 },
   addButton: { marginVertical: 8 },
 });

@@ -30,13 +30,14 @@ function LargeControls() {
           <Bluetooth size={16} color={WHITE} />
         </RoundButton>
       </View>
-      {(['display', 'music'] as const).map(name => (
-        <View key={name} style={styles.slider}>
-          <View style={[styles.sliderLevel, styles[name]]}>
-            <Glyph name={name} size={16} color={BLACK} />
-          </View>
+      <View style={styles.slider}>
+        <View style={[styles.sliderLevel, styles.brightness]}>
+          <Glyph name="display" size={16} color={BLACK} />
         </View>
-      ))}
+      </View>
+      <View style={styles.slider}>
+        <View style={[styles.sliderLevel, styles.volume]} />
+      </View>
     </View>
   );
 }

@@ -15,7 +15,7 @@ export function HomeScreenPicture({ scene }: PictureProps<'homeScreen'>) {
       <HomeApps />
       {scene === 'hold' && <TouchPoint />}
       {(scene === 'quickAdd' || scene === 'speak') && (
-        <HomeApps apps={['music', 'jotbell', scene]} target={scene} />
+        <HomeApps apps={['settings', 'jotbell', scene]} target={scene} />
       )}
     </PhoneFrame>
   );

@@ -1,7 +1,6 @@
-import Layers from 'lucide-react-native/icons/layers-2';
 import { View } from 'react-native';
 import type { PictureProps } from '../../../guides/Picture';
-import { AppIcon } from './parts/AppIcon';
+import { AppIcon, Glyph } from './parts/AppIcon';
 import { PillButton, SearchField, SystemSheet } from './parts/controls';
 import { PhoneFrame } from './parts/PhoneFrame';
 import { SystemList } from './parts/SystemList';
@@ -18,7 +17,7 @@ export function ActionButtonChooserPicture() {
     <PhoneFrame backdrop="black">
       <View style={styles.phoneEdge}>
         <View style={styles.actionButton}>
-          <Layers size={18} color={WHITE} />
+          <Glyph name="widgets" size={18} />
         </View>
       </View>
       <SystemText isBold size={16} color={WHITE} style={styles.modeName}>

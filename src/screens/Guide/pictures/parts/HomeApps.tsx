@@ -11,7 +11,6 @@ const APP_LABELS = {
   clock: 'Clock',
   jotbell: 'Jotbell',
   mail: 'Mail',
-  music: 'Music',
   quickAdd: 'Add to-do',
   settings: 'Settings',
   speak: 'Speak a to-do',

@@ -19,7 +19,7 @@ export const useStyles = createSystemStylesHook(look => {
   return {
     // On iOS the list's background shows through the gaps as separators.
     list: look.isIos
-      ? { gap: 0.75, borderRadius: ROW_RADIUS + 1, backgroundColor: look.fill }
+      ? { gap: 1, borderRadius: ROW_RADIUS + 1, backgroundColor: look.fill }
       : { gap: 2 },
     menu: { gap: 0, borderRadius: ROW_RADIUS, backgroundColor: look.card },
     row: {

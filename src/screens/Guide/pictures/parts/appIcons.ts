@@ -7,7 +7,6 @@ import Flashlight from 'lucide-react-native/icons/flashlight';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Mail from 'lucide-react-native/icons/mail';
 import Mic from 'lucide-react-native/icons/mic';
-import Music from 'lucide-react-native/icons/music';
 import PersonStanding from 'lucide-react-native/icons/person-standing';
 import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
@@ -37,7 +36,6 @@ export const APP_ICONS: Record<
   display: { glyph: Sun, color: BLUE },
   flashlight: { glyph: Flashlight, color: GRAY },
   mail: { glyph: Mail, color: BLUE },
-  music: { glyph: Music, color: RED },
   quickAdd: { glyph: Plus, color: BRAND_COLOR },
   settings: { glyph: Settings, color: GRAY },
   siri: { glyph: Mic, color: '#A054E8' },
