@@ -15,6 +15,7 @@ import {
   queryTextField,
 } from '../support/screenQueries';
 import {
+  doubleTapButton,
   enterText,
   openEdit,
   openQuickAdd,
@@ -151,6 +152,16 @@ describe('closing Quick Add', () => {
     expect(getSections()).toEqual({ Today: ['Call mum', 'Buy oat milk'] });
   });
 
+  test('a double tap on Cancel closes only Quick Add', async () => {
+    const phone = await launchCold('jotbell://todo/todo-1', {
+      todos: [buildTodo()],
+    });
+    await openLink(phone, ADD_URL);
+    await doubleTapButton('Cancel');
+
+    expect(getTextField()).toHaveDisplayValue('Buy milk');
+  });
+
   test('Save returns to the previous app once the reminder is set', async () => {
     const phone = await launchCold(`${ADD_URL}?text=Buy+milk`, {
       platform: 'android',
@@ -206,6 +217,26 @@ describe('a second launch', () => {
     expect(await saveAfterLaunch(phone, url)).toMatchObject([
       { text: 'Buy milk' },
     ]);
+  });
+
+  test('with the same text fills a cleared field', async () => {
+    const url = `${ADD_URL}?text=Buy+milk`;
+    const phone = await launchCold(url);
+    await enterText('');
+
+    expect(await saveAfterLaunch(phone, url)).toMatchObject([
+      { text: 'Buy milk' },
+    ]);
+  });
+
+  test('during a slow Save keeps its text', async () => {
+    const phone = await launchCold(`${ADD_URL}?text=Buy+milk`);
+    const resumeStorage = phone.calls.hold('storage');
+    await pressButton('Save');
+    await openLink(phone, `${ADD_URL}?text=Buy+eggs`);
+    await performAction(resumeStorage);
+
+    expect(getTextField()).toHaveDisplayValue('Buy eggs');
   });
 
   test('with other text keeps both', async () => {

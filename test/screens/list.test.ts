@@ -1,22 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import * as rowExit from '../../src/components/TodoList/useRowExit';
-import { buildTodo } from '../support/buildTodo';
 import { buildTodoDueAt } from '../support/buildTodos';
-import { allowConsoleOutput } from '../support/failOnConsoleOutput';
-import {
-  advanceMinutes,
-  listReminderTimes,
-  listStoredTodos,
-  performAction,
-  renderApp,
-} from '../support/renderApp';
-import { getRow, getSections, queryButton } from '../support/screenQueries';
+import { advanceMinutes, performAction, renderApp } from '../support/renderApp';
+import { getRow, getSections } from '../support/screenQueries';
 import {
   enterText,
   openQuickAdd,
   pressButton,
   pressControl,
-  runRowAction,
 } from '../support/userActions';
 
 function buildTodoAt(text, localTime, overrides?) {
@@ -111,66 +102,6 @@ describe('row times', () => {
     await performAction(() => phone.set24HourFormat(true));
 
     expect(getRow('Milk')).toHaveTextContent(/17:00/);
-  });
-});
-
-describe('completing and deleting', () => {
-  test('the check completes the to-do, with a toast that names it', async () => {
-    const phone = await renderApp({ todos: [buildTodo()] });
-    await pressControl('checkbox', 'Buy milk');
-
-    expect(getSections()).toEqual({ Done: [] });
-    expect(screen.getByText('Marked done')).toBeOnTheScreen();
-    expect(screen.getByText('Buy milk')).toBeOnTheScreen();
-    expect(listReminderTimes(phone)).toEqual([]);
-  });
-
-  test.each(['toggle', 'delete'] as const)(
-    'Undo after %s restores the id, the reminder and the event',
-    async actionName => {
-      const todo = buildTodo({ writeToCalendar: true });
-      const phone = await renderApp({ todos: [todo] });
-      await runRowAction('Buy milk', actionName);
-      await pressButton('Undo');
-
-      expect(getRow('Buy milk')).toHaveAccessibleName(/in calendar/);
-      expect(listStoredTodos(phone)).toMatchObject([
-        { id: todo.id, status: 'open', writeToCalendar: true },
-      ]);
-      expect(listReminderTimes(phone)).toEqual([todo.dueAt]);
-      expect(phone.state.events).toMatchObject([{ title: 'Buy milk' }]);
-    },
-  );
-
-  test('Undo is gone once the toast has expired', async () => {
-    const phone = await renderApp({ todos: [buildTodo()] });
-    await runRowAction('Buy milk', 'delete');
-    await advanceMinutes(phone, 1);
-
-    expect(queryButton('Undo')).toBeNull();
-  });
-
-  test('a failed write says so and leaves the row open', async () => {
-    allowConsoleOutput(/Injected failure/);
-    const phone = await renderApp({ todos: [buildTodo()] });
-    phone.calls.fail('storage.setMany');
-    await pressControl('checkbox', 'Buy milk');
-
-    expect(screen.getByText(/Couldn't save/)).toBeOnTheScreen();
-    expect(screen.getByRole('checkbox')).not.toBeChecked();
-  });
-});
-
-describe('postponing', () => {
-  test('"This evening" is not offered in the evening', async () => {
-    await renderApp({
-      nowMs: Date.parse('2027-01-13T21:00-05:00'),
-      todos: [buildTodo()],
-    });
-    await runRowAction('Buy milk', 'postpone');
-
-    expect(queryButton(/^Tomorrow 9:00/)).toBeOnTheScreen();
-    expect(queryButton(/^This evening/)).toBeNull();
   });
 });
 

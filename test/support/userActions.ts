@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { performAction } from './renderApp';
+import type { FakePhone } from '../fakes/createFakePhone';
+import { performAction, renderApp, type AppOptions } from './renderApp';
 import { getButton, getRow, getTextField, type Name } from './screenQueries';
 
 type Role = 'button' | 'checkbox' | 'radio' | 'switch' | 'tab';
@@ -58,4 +59,19 @@ export function runRowAction(
       nativeEvent: { actionName },
     }),
   );
+}
+
+export async function renderQuickAdd(
+  text: string,
+  options?: AppOptions,
+): Promise<FakePhone> {
+  const phone = await renderApp(options);
+  await openQuickAdd(text);
+  return phone;
+}
+
+export async function renderSettings(options?: AppOptions): Promise<FakePhone> {
+  const phone = await renderApp(options);
+  await openTab('Settings');
+  return phone;
 }

@@ -3,13 +3,9 @@ import { DEFAULT_SETTINGS } from '../../src/domain/settings';
 import { serializeBackup } from '../../src/storage/backupFile';
 import { buildTodo } from '../support/buildTodo';
 import { allowConsoleOutput } from '../support/failOnConsoleOutput';
-import {
-  listStoredTodos,
-  performAction,
-  renderApp,
-} from '../support/renderApp';
+import { listStoredTodos, performAction } from '../support/renderApp';
 import { getButton, getSections } from '../support/screenQueries';
-import { openTab, pressButton } from '../support/userActions';
+import { pressButton, renderSettings } from '../support/userActions';
 
 const BACKUP_TEXT = serializeBackup(
   [
@@ -24,15 +20,10 @@ const BACKUP_TEXT = serializeBackup(
   '2027-01-12T17:00:00.000Z',
 );
 
-async function renderSettings(options?) {
-  const phone = await renderApp({ todos: [buildTodo()], ...options });
-  await openTab('Settings');
-  return phone;
-}
-
 /** A null `text` cancels the open dialog. */
 async function pickBackup(text) {
   const phone = await renderSettings({
+    todos: [buildTodo()],
     nextPickedFile: text === null ? null : { name: 'backup.json', text },
   });
   await pressButton('Import a backup');
@@ -42,7 +33,7 @@ async function pickBackup(text) {
 
 describe('export', () => {
   test('saves a file and shows the date', async () => {
-    const phone = await renderSettings();
+    const phone = await renderSettings({ todos: [buildTodo()] });
     await pressButton(/^Export a backup/);
 
     expect(phone.state.savedFiles).toMatchObject([
@@ -129,5 +120,44 @@ describe('import', () => {
 
     expect(screen.getByText(/50 MB/)).toBeVisible();
     expect(phone.calls.list('pickedFile')).toEqual([]);
+  });
+});
+
+describe('Delete all data', () => {
+  const todos = [
+    buildTodo({ writeToCalendar: true }),
+    buildTodo({ id: 'todo-2', dueAt: '2027-01-13T19:01:00.000Z' }),
+  ];
+
+  test('removes to-dos, notifications, events and widget content', async () => {
+    const phone = await renderSettings({ todos });
+    phone.advanceClock(60_000);
+    await pressButton('Delete all data');
+    await pressButton('Delete everything');
+
+    expect(listStoredTodos(phone)).toEqual([]);
+    expect(phone.state).toMatchObject({
+      pendingReminders: [],
+      deliveredReminders: [],
+      events: [],
+    });
+    expect(phone.getWidgetContent()).toEqual({ items: [], overdueCount: 0 });
+  });
+
+  test('removes nothing when it is cancelled', async () => {
+    const phone = await renderSettings({ todos });
+    await pressButton('Delete all data');
+    await pressButton('Cancel');
+
+    expect(listStoredTodos(phone)).toHaveLength(2);
+  });
+
+  test('says when events remain because access is denied', async () => {
+    const phone = await renderSettings({ todos });
+    phone.setPermission('calendar', 'denied');
+    await pressButton('Delete all data');
+    await pressButton('Delete everything');
+
+    expect(screen.getByText(/1 calendar event left/)).toBeOnTheScreen();
   });
 });
