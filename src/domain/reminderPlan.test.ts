@@ -155,6 +155,16 @@ describe('follow-up alerts', () => {
     expect(extras.filter(({ todoId }) => todoId === 'todo-2')).toHaveLength(10);
   });
 
+  test('go to the five to-dos that are due nearest to now', () => {
+    const todos = buildTodos(20, { realertIntervalMinutes: 5 });
+
+    const extras = listExtras(planReminders(todos, createTimeContext('15:11')));
+
+    expect(new Set(extras.map(({ todoId }) => todoId))).toEqual(
+      new Set(['todo-10', 'todo-11', 'todo-12', 'todo-13', 'todo-14']),
+    );
+  });
+
   test('follow the latest occurrence of an ignored repeat, ahead of later to-dos', () => {
     const todos = [
       buildDailyTodo('2027-01-03 13:58', {

@@ -109,6 +109,14 @@ test('Undo does not overwrite a later edit', async () => {
   expect(app.readRecord('todo-1').text).toBe('Buy oat milk');
 });
 
+test('a second Undo of Delete changes nothing', async () => {
+  const { app } = await startRuntime({ todos: [buildTodo()] });
+  const changes = await app.dispatch(deleteTodo('todo-1'));
+  await app.dispatch(undoChanges(changes));
+
+  expect(await app.dispatch(undoChanges(changes))).toEqual([]);
+});
+
 test('Undo of Done does not bring back a to-do that was deleted since', async () => {
   const { app } = await startRuntime({ todos: [buildTodo()] });
   const changes = await app.dispatch(completeTodo('todo-1'));
