@@ -29,7 +29,7 @@ export type LaunchTarget =
   | { screen: 'list'; problem: 'malformed' | 'tooLong' | null };
 
 /** Text up to this length opens in Quick Add, where it can be shortened. */
-export const MAX_PREFILL_LENGTH = 10_000;
+const MAX_PREFILL_LENGTH = 10_000;
 
 /** Percent-encoding turns one UTF-16 code unit into nine characters at most. */
 const MAX_URL_LENGTH = 10 * MAX_PREFILL_LENGTH;

@@ -10,7 +10,7 @@ import { countDueBy } from './todoLists';
 export const MAX_PENDING_COUNT = 60;
 
 /** The slots that next occurrences and follow-up alerts may take. */
-export const MAX_EXTRA_COUNT = 20;
+const MAX_EXTRA_COUNT = 20;
 
 /** Few to-dos share the follow-up slots, so that each gets a useful series. */
 const MAX_FOLLOWED_TODO_COUNT = 5;
