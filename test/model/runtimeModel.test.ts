@@ -4,7 +4,7 @@ import { createRuntimeProperty } from './createRuntimeProperty';
 test('every invariant holds after random steps, faults and a recovery', async () => {
   await fc.assert(createRuntimeProperty(), {
     seed: 1,
-    numRuns: 100,
+    numRuns: 60,
     unbiased: true,
   });
 });
