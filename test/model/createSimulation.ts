@@ -77,6 +77,7 @@ export function createSimulation(
     getRuntime,
     stopProcess(): void {
       phone.stopProcess();
+      timers.clearAll();
       log.abandonRunningOperations();
       runtime = null;
       simulation.undoableChanges = [];

@@ -6,6 +6,7 @@ const MAX_TIMER_COUNT = 100_000;
 export interface VirtualTimers {
   /** Fires the timers that are due within `durationMs`. Pass `Infinity` for all. */
   advance(durationMs: number): Promise<void>;
+  clearAll(): void;
   uninstall(): void;
 }
 
@@ -48,6 +49,9 @@ export function installVirtualTimers(): VirtualTimers {
       if (Number.isFinite(endMs)) {
         nowMs = endMs;
       }
+    },
+    clearAll() {
+      timers = [];
     },
     uninstall() {
       Object.assign(globalThis, { setTimeout, clearTimeout });
