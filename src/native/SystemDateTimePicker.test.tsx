@@ -74,6 +74,13 @@ describe('on Android', () => {
     expect(props.onClose).toHaveBeenCalledTimes(1);
   });
 
+  test('unmounting dismisses both dialogs', () => {
+    screen.unmount();
+
+    expect(DateTimePickerAndroid.dismiss).toHaveBeenCalledWith('date');
+    expect(DateTimePickerAndroid.dismiss).toHaveBeenCalledWith('time');
+  });
+
   test('a render with new props opens no second dialog', () => {
     screen.rerender(<SystemDateTimePicker {...props} onChange={() => {}} />);
 

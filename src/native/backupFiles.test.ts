@@ -10,7 +10,12 @@ jest.mock('@react-native-documents/picker', () => ({
 }));
 jest.mock('react-native-file-access', () => ({
   Dirs: { CacheDir: '/cache' },
-  FileSystem: { readFile: jest.fn(), unlink: jest.fn(), writeFile: jest.fn() },
+  FileSystem: {
+    readFile: jest.fn(),
+    stat: jest.fn(),
+    unlink: jest.fn(),
+    writeFile: jest.fn(),
+  },
 }));
 
 const CANCELLATION = { code: 'OPERATION_CANCELED' };
@@ -70,6 +75,13 @@ describe('pickFile', () => {
     pick.mockRejectedValue(CANCELLATION);
 
     expect(await backupFiles.pickFile()).toBe('cancelled');
+  });
+
+  test('measures a file whose provider reports no size', async () => {
+    pick.mockResolvedValue([{ uri: 'content://1', name: null, size: null }]);
+    FileSystem.stat.mockResolvedValue({ size: 7 });
+
+    expect(await backupFiles.pickFile()).toMatchObject({ byteCount: 7 });
   });
 
   test('rejects with any other error', async () => {
