@@ -40,6 +40,15 @@ body:has(.system-bars) > [style*='safe-area-inset-top'] {
   outline: none;
 }
 
+/* On a phone, a multiline field grows with its text and an icon never shrinks. */
+.phone textarea {
+  field-sizing: content;
+}
+
+.phone svg {
+  flex-shrink: 0;
+}
+
 .system-bars {
   position: absolute;
   inset: 0;

@@ -1,6 +1,5 @@
 .picker {
   padding: 4px 0;
-  color: light-dark(#111827, #f9fafb);
   font:
     16px Figtree-SemiBold,
     sans-serif;

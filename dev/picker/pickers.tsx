@@ -12,6 +12,7 @@ export function InlinePicker(props: PropsWithChildren<DateTimePickerProps>) {
   const timeOfDayMs = Math.floor((wallTimeMs - dayMs) / MINUTE_MS) * MINUTE_MS;
   const style = {
     colorScheme: isDark ? 'dark' : 'light',
+    color: isDark ? '#f9fafb' : '#111827',
     '--accent': accentColor,
   };
 

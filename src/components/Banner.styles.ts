@@ -17,7 +17,7 @@ export const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: SPACING.sm,
   },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  texts: { flexGrow: 1, flexShrink: 1 },
   notice: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -13,7 +13,7 @@ export const useStyles = createStylesHook(colors => ({
     borderColor: colors.border,
     backgroundColor: colors.background,
   },
-  textChip: { paddingHorizontal: SPACING.md },
+  textChip: { flexGrow: 1, paddingHorizontal: SPACING.sm },
   selected: {
     borderColor: colors.accentStrong,
     backgroundColor: colors.accentTint,

@@ -90,17 +90,18 @@ export function LinkRow({
             {value}
           </AppText>
         )}
+        {actionLabel !== undefined && (
+          <AppText variant="control" color="accentStrong">
+            {actionLabel}
+          </AppText>
+        )}
       </Row>
-      {actionLabel === undefined ? (
+      {actionLabel === undefined && (
         <Icon
           icon={isExpanded ? ChevronDown : ChevronRight}
           color="textMuted"
           size={18}
         />
-      ) : (
-        <AppText variant="control" color="accentStrong">
-          {actionLabel}
-        </AppText>
       )}
     </Touchable>
   );

@@ -7,7 +7,8 @@ export const styles = StyleSheet.create({
     minWidth: MIN_TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACING.xs,
+    // The touch target may overlap the padding around it.
+    marginVertical: -SPACING.sm,
   },
   label: { fontSize: 14 },
 });

@@ -1,6 +1,6 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import type { AppThunk } from '../store/createStore';
-import { usePhone } from './usePhone';
 import { useAppDispatch, useAppSelector } from './useStore';
 
 type QueryResult<T> =
@@ -12,23 +12,25 @@ export interface PhoneQuery<T> {
 }
 
 /**
- * Reads state that the phone owns. It reads again on foreground and when a
- * permission or setting changes. `createThunk` must be a stable function.
+ * Reads state that the phone owns. While the screen is focused it reads again
+ * whenever the clock is read, which each tick, change and foreground causes.
+ * `createThunk` must be a stable function.
  */
 export function usePhoneQuery<T>(
   createThunk: () => AppThunk<Promise<T>>,
 ): PhoneQuery<T> {
   const dispatch = useAppDispatch();
-  const { device } = usePhone();
+  const isFocused = useIsFocused();
+  const clock = useAppSelector(state => state.system.clock);
   const permissions = useAppSelector(state => state.system.permissions);
-  const settings = useAppSelector(state => state.settings.values);
   const [result, setResult] = useState<QueryResult<T>>({ status: 'loading' });
   const [reloadCount, setReloadCount] = useState(0);
-  const reload = useCallback(() => setReloadCount(count => count + 1), []);
-
-  useEffect(() => device.onForeground(reload), [device, reload]);
+  const reload = () => setReloadCount(count => count + 1);
 
   useEffect(() => {
+    if (!isFocused) {
+      return;
+    }
     let isCurrent = true;
     dispatch(createThunk()).then(
       value => isCurrent && setResult({ status: 'ready', value }),
@@ -37,7 +39,7 @@ export function usePhoneQuery<T>(
     return () => {
       isCurrent = false;
     };
-  }, [createThunk, dispatch, permissions, settings, reloadCount]);
+  }, [createThunk, dispatch, isFocused, clock, permissions, reloadCount]);
 
   return { result, reload };
 }

@@ -1,6 +1,7 @@
 import { formatDayAndTime } from '../domain/formatTime';
 import type { Todo } from '../domain/todo';
 import { readTime } from '../store/clockThunks';
+import { NOTIFICATIONS_OFF_MESSAGE } from '../store/quickAddThunks';
 import { usePermission } from './usePermission';
 import { usePhone } from './usePhone';
 
@@ -16,7 +17,7 @@ export function useSavedMessage(): (todo: Todo) => string {
       return 'Saved';
     }
     return notifications.status === 'denied'
-      ? 'Saved, but notifications are off'
+      ? NOTIFICATIONS_OFF_MESSAGE
       : `Saved for ${formatDayAndTime(dueAtMs, time)}`;
   };
 }

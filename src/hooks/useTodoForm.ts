@@ -11,6 +11,9 @@ export function useTodoForm(initialChanges: Partial<TodoFields> = {}) {
   const { clock } = usePhone();
   const [changes, setChanges] = useState(initialChanges);
   const [selectedPreset, setSelectedPreset] = useState<Preset | null>(null);
+  const [pickerInitialDueAtMs, setPickerInitialDueAtMs] = useState<
+    number | null
+  >(null);
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
   const isSavingRef = useRef(false);
 
@@ -22,8 +25,13 @@ export function useTodoForm(initialChanges: Partial<TodoFields> = {}) {
     changes,
     selectedPreset,
     hasSaveFailed,
+    /** The time that the picker opened on. Null while it is closed. */
+    pickerInitialDueAtMs,
     changeFields,
+    openPicker: (dueAtMs: number) => setPickerInitialDueAtMs(dueAtMs),
+    closePicker: () => setPickerInitialDueAtMs(null),
     choosePreset: (preset: Preset) => {
+      setPickerInitialDueAtMs(null);
       setSelectedPreset(preset);
       changeFields({ dueAtMs: getPresetDueAtMs(preset, readTime(clock)) });
     },

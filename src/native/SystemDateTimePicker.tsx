@@ -25,27 +25,38 @@ function InlinePicker(props: DateTimePickerProps) {
 /** Android has no combined picker, so a time dialog follows the date dialog. */
 function DialogPicker(props: DateTimePickerProps) {
   const openDialogs = useEffectEvent(() => {
+    const commonOptions = {
+      timeZoneName: TIME_ZONE_NAME,
+      onDismiss: () => props.onClose(),
+      onError: () => props.onClose(),
+    };
     const openTimeDialog = (value: Date) =>
       DateTimePickerAndroid.open({
+        ...commonOptions,
         mode: 'time',
         value,
-        timeZoneName: TIME_ZONE_NAME,
         is24Hour: props.is24Hour,
-        onDismiss: () => props.onClose(),
         onValueChange: (_event, date) => {
           props.onChange(date.getTime());
           props.onClose();
         },
       });
     DateTimePickerAndroid.open({
+      ...commonOptions,
       mode: 'date',
       value: new Date(props.wallTimeMs),
-      timeZoneName: TIME_ZONE_NAME,
-      onDismiss: () => props.onClose(),
       onValueChange: (_event, date) => openTimeDialog(date),
     });
   });
-  useEffect(() => openDialogs(), []);
+  useEffect(() => {
+    openDialogs();
+    return () => {
+      void Promise.allSettled([
+        DateTimePickerAndroid.dismiss('date'),
+        DateTimePickerAndroid.dismiss('time'),
+      ]);
+    };
+  }, []);
   return null;
 }
 

@@ -39,9 +39,9 @@ export const backupFiles: BackupFileService = {
   // No type filter: some storage providers do not report JSON files as JSON.
   pickFile: () =>
     pick().then(
-      ([{ uri, name, size }]) => ({
+      async ([{ uri, name, size }]) => ({
         name: name ?? 'This file',
-        byteCount: size ?? 0,
+        byteCount: size ?? (await FileSystem.stat(uri)).size,
         readText: () => FileSystem.readFile(uri),
       }),
       rethrowUnlessCancelled,

@@ -1,7 +1,9 @@
 import type { ShortcutSource } from '../domain/launch';
 import type { AppThunk } from './createStore';
 import { promptForPermission } from './permissionThunks';
-import { selectSettings } from './selectors';
+import { selectPermissions, selectSettings } from './selectors';
+
+export const NOTIFICATIONS_OFF_MESSAGE = 'Saved, but notifications are off';
 
 /** A shortcut skips the first-run screen, so the prompt follows the first save. */
 function finishFirstRun(): AppThunk {
@@ -18,19 +20,24 @@ export function finishQuickAdd(
   source: ShortcutSource,
   savedMessage: string | null,
 ): AppThunk {
-  return async (dispatch, _getState, { services, runSync }) => {
-    if (savedMessage !== null) {
-      await dispatch(finishFirstRun()).catch(error =>
-        console.warn('The notification prompt failed', error),
-      );
-    }
-    if (source === 'inApp') {
+  return async (dispatch, getState, { services, runSync }) => {
+    const isShortcut = source !== 'inApp';
+    if (savedMessage === null) {
+      if (isShortcut) {
+        services.shortcuts.returnToPreviousApp('');
+      }
       return;
     }
-    // Android may suspend the process once it is in the background.
-    if (savedMessage !== null) {
+    await dispatch(finishFirstRun()).catch(error =>
+      console.warn('The notification prompt failed', error),
+    );
+    if (isShortcut) {
+      // Android may suspend the process once it is in the background.
       await runSync();
+      const isDenied = selectPermissions(getState()).notifications === 'denied';
+      services.shortcuts.returnToPreviousApp(
+        isDenied ? NOTIFICATIONS_OFF_MESSAGE : savedMessage,
+      );
     }
-    services.shortcuts.returnToPreviousApp(savedMessage ?? '');
   };
 }

@@ -10,5 +10,4 @@ export const styles = StyleSheet.create({
     marginBottom: -SPACING.xs,
   },
   time: { flex: 1 },
-  preset: { flexGrow: 1, paddingHorizontal: SPACING.sm },
 });

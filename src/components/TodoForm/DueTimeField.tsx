@@ -1,5 +1,5 @@
 import Bell from 'lucide-react-native/icons/bell';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { FORM_PRESETS, PRESET_LABELS } from '../../domain/dueTimes';
 import { MINUTE_MS } from '../../domain/durations';
@@ -60,19 +60,19 @@ export function DueTimeField({
   const time = useTime();
   const { colors, isDark } = useTheme();
   const { DateTimePicker } = usePhone();
-  // The picker keeps its own value, so a ticking default never moves its selection.
-  const [pickerWallTimeMs, setPickerWallTimeMs] = useState<number | null>(null);
-  const isPickerOpen = pickerWallTimeMs !== null;
-  const closePicker = () => setPickerWallTimeMs(null);
+  const isPickerOpen = form.pickerInitialDueAtMs !== null;
 
-  function openPicker(): void {
-    Keyboard.dismiss();
-    setPickerWallTimeMs(toWallTime(dueAtMs, time.zone));
+  function togglePicker(): void {
+    if (isPickerOpen) {
+      form.closePicker();
+    } else {
+      Keyboard.dismiss();
+      form.openPicker(dueAtMs);
+    }
   }
 
   function handlePickerChange(wallTimeMs: number): void {
     const wholeMinuteMs = Math.floor(wallTimeMs / MINUTE_MS) * MINUTE_MS;
-    setPickerWallTimeMs(wholeMinuteMs);
     form.chooseTime(toEpochMs(wholeMinuteMs, time.zone));
   }
 
@@ -88,7 +88,7 @@ export function DueTimeField({
               .filter(Boolean)
               .join(' · ')}
             isExpanded={isPickerOpen}
-            onPress={isPickerOpen ? closePicker : openPicker}
+            onPress={togglePicker}
           />
         </View>
         {accessory}
@@ -98,12 +98,12 @@ export function DueTimeField({
       )}
       {isPickerOpen && (
         <DateTimePicker
-          wallTimeMs={pickerWallTimeMs}
+          wallTimeMs={toWallTime(dueAtMs, time.zone)}
           is24Hour={time.is24Hour}
           isDark={isDark}
           accentColor={colors.accentStrong}
           onChange={handlePickerChange}
-          onClose={closePicker}
+          onClose={form.closePicker}
         />
       )}
       <ChipRow>
@@ -112,11 +112,7 @@ export function DueTimeField({
             key={preset}
             label={PRESET_LABELS[preset]}
             isSelected={preset === form.selectedPreset}
-            onPress={() => {
-              closePicker();
-              form.choosePreset(preset);
-            }}
-            style={styles.preset}
+            onPress={() => form.choosePreset(preset)}
           />
         ))}
       </ChipRow>

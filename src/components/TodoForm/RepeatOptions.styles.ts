@@ -17,5 +17,5 @@ export const useStyles = createStylesHook(colors => ({
     justifyContent: 'space-between',
     rowGap: SPACING.xs,
   },
-  weekday: { paddingHorizontal: SPACING.xs },
+  weekday: { flexGrow: 0, paddingHorizontal: SPACING.xs },
 }));

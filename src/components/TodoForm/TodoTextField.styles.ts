@@ -6,7 +6,6 @@ export const useStyles = createStylesHook(colors => ({
   input: {
     ...TEXT_VARIANTS.input,
     minHeight: 58,
-    maxHeight: 170,
     padding: 0,
     color: colors.text,
     textAlignVertical: 'top',

@@ -15,6 +15,8 @@ interface TodoTextFieldProps {
   text: string;
   onChangeText: (text: string) => void;
   shouldFocus?: boolean;
+  /** Longer text scrolls inside the input. */
+  maxHeight?: number;
 }
 
 function LengthCounter({ length }: { length: number }) {
@@ -40,6 +42,7 @@ export function TodoTextField({
   text,
   onChangeText,
   shouldFocus,
+  maxHeight,
 }: TodoTextFieldProps) {
   const styles = useStyles();
   const { colors, isDark } = useTheme();
@@ -76,7 +79,7 @@ export function TodoTextField({
         selectionColor={colors.accent}
         keyboardAppearance={isDark ? 'dark' : 'light'}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
-        style={styles.input}
+        style={[styles.input, { maxHeight }]}
       />
       {length >= COUNTER_THRESHOLD && <LengthCounter length={length} />}
     </View>

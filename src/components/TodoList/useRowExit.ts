@@ -1,6 +1,6 @@
 import { useRecyclingState } from '@shopify/flash-list';
 import { useLayoutEffect } from 'react';
-import type { LayoutChangeEvent } from 'react-native';
+import { AppState, type LayoutChangeEvent } from 'react-native';
 import {
   useAnimatedStyle,
   useReducedMotion,
@@ -45,9 +45,15 @@ export function useRowExit(todo: Todo) {
     setExitCause(cause);
     const { short } = ANIMATION_MS;
     collapseProgress.set(withDelay(short, withTiming(1, { duration: short })));
-    // The reset brings the row back if the change failed.
-    const finishExit = () => void applyChange().then(() => setExitCause(null));
-    setTimeout(finishExit, isMotionReduced ? 0 : 2 * short);
+    const finishExit = () => {
+      clearTimeout(timer);
+      subscription.remove();
+      // The reset brings the row back if the change failed.
+      void applyChange().then(() => setExitCause(null));
+    };
+    const timer = setTimeout(finishExit, isMotionReduced ? 0 : 2 * short);
+    // Android pauses timers in the background, and the reminder would still ring.
+    const subscription = AppState.addEventListener('change', finishExit);
   }
 
   return {

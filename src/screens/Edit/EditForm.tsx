@@ -26,6 +26,9 @@ import { formatCount } from '../../utils/formatCount';
 import { styles } from './EditForm.styles';
 import { useEditForm } from './useEditForm';
 
+/** Keeps the end of a long text above the keyboard. */
+const MAX_TEXT_HEIGHT = 200;
+
 type ExpandableRowProps = Pick<
   ComponentProps<typeof LinkRow>,
   'icon' | 'title' | 'value'
@@ -70,6 +73,7 @@ export function EditForm({ todo, header }: { todo: Todo; header: ReactNode }) {
               <View style={styles.textField}>
                 <TodoTextField
                   text={fields.text}
+                  maxHeight={MAX_TEXT_HEIGHT}
                   onChangeText={text => form.changeFields({ text })}
                 />
               </View>

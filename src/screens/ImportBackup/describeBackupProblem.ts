@@ -24,7 +24,7 @@ export function describeBackupProblem(problem: BackupProblem): string {
     case 'empty':
       return 'is empty';
     case 'notUtf8':
-      return 'was saved as UTF-16. Save it as UTF-8, or export it again';
+      return "isn't saved as UTF-8. Save it as UTF-8, or export it again";
     case 'foreign':
       return "isn't a Jotbell backup";
     case 'truncated':

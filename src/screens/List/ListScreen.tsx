@@ -2,7 +2,10 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
 import { IconTile } from '../../components/IconTile';
 import { LoadFailureMessage } from '../../components/LoadFailureMessage';
@@ -25,6 +28,8 @@ import { useStyles } from './ListScreen.styles';
 
 const PLACEHOLDER_OPACITIES = [0.9, 0.6, 0.4, 0.2];
 
+const SHORT_SCREEN_HEIGHT = 700;
+
 function LoadingRows() {
   const styles = useStyles();
   return (
@@ -42,10 +47,11 @@ function LoadingRows() {
 }
 
 function EmptyMessage() {
+  const isShortScreen = useSafeAreaFrame().height < SHORT_SCREEN_HEIGHT;
   const navigation = useRootNavigation();
   return (
     <StatusMessage
-      illustration={<Logo size={148} />}
+      illustration={<Logo size={isShortScreen ? 72 : 148} />}
       title="No to-dos yet"
       message="Jot it down, pick a time, and forget about it until the bell."
     >

@@ -22,6 +22,9 @@ import { useStyles } from './QuickAddScreen.styles';
 import { TimePhraseChip } from './TimePhraseChip';
 import { useQuickAdd } from './useQuickAdd';
 
+/** Leaves room for the length counter above the keyboard of a small phone. */
+const MAX_TEXT_HEIGHT = 116;
+
 export function QuickAddScreen({
   navigation,
   route,
@@ -89,6 +92,7 @@ export function QuickAddScreen({
               text={text}
               onChangeText={newText => form.changeFields({ text: newText })}
               shouldFocus
+              maxHeight={MAX_TEXT_HEIGHT}
             />
             {phrase && (
               <TimePhraseChip phrase={phrase} onDismiss={dismissPhrase} />

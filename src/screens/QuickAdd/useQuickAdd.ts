@@ -46,8 +46,11 @@ export function useQuickAdd({ source, prefillText }: ShortcutLaunch) {
     foundPhrase?.matchedText === dismissedWords ? null : foundPhrase;
 
   function getFields(nowMs: number): NewTodoFields {
+    // The default follows the clock, except under an open picker.
+    const defaultDueAtMs =
+      form.pickerInitialDueAtMs ?? getDefaultDueAtMs(nowMs);
     return {
-      dueAtMs: phrase?.dueAtMs ?? getDefaultDueAtMs(nowMs),
+      dueAtMs: phrase?.dueAtMs ?? defaultDueAtMs,
       repeatRule: phrase?.repeatRule ?? null,
       ...form.changes,
       text: phrase?.remainingText ?? text,

@@ -70,7 +70,7 @@ const BACKGROUND_TEXTS = {
   },
   ios: {
     title: 'Background refresh',
-    problem: 'Off. Repeats are renewed only when you use Jotbell.',
+    problem: 'Off. Repeats need the app.',
   },
 };
 
@@ -120,7 +120,7 @@ function ReminderReport({
       </Group>
       <Group
         label="Scheduled"
-        footnote={`Your phone holds the nearest ${MAX_PENDING_COUNT}. Later ones follow as these ring.`}
+        footnote={`Your phone holds the nearest ${MAX_PENDING_COUNT}. Later ones are added whenever Jotbell runs.`}
       >
         <Row
           icon={ListChecks}
