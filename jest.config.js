@@ -1,7 +1,7 @@
 /** Tests that render nothing and import no React Native module. */
 const NODE_TEST_GLOBS = [
   'src/*.test.ts',
-  'src/{domain,services,storage,store,sync,utils}/**/*.test.ts',
+  'src/{domain,guides,services,storage,store,sync,utils}/**/*.test.ts',
   'test/{fakes,model,native,runtime}/**/*.test.ts',
   '{bench,dev,scripts}/**/*.test.ts',
 ].map(glob => `${__dirname}/${glob}`);
@@ -17,7 +17,6 @@ const TRANSFORMED_PACKAGES = [
   'react-redux',
   'standard-navigation',
   'uuid',
-  'web-tree-sitter',
 ];
 
 const sharedConfig = {

@@ -49,6 +49,8 @@ function buildBundle(platform: 'android' | 'ios'): void {
   runProgram(getHermescPath(), [
     '-O',
     '-w',
+    // Gradle's default flags move the debug tables to a source map; Xcode's do not.
+    ...(platform === 'android' ? ['-output-source-map'] : []),
     '-emit-binary',
     '-out',
     bytecodePath,

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsShortScreen } from '../hooks/useIsShortScreen';
 import { SPACING, TAB_BAR_CLEARANCE } from '../theme/metrics';
 import { useStyles } from './Screen.styles';
 
@@ -30,23 +31,27 @@ export function ScrollScreen({
   header,
   footer,
   isTab,
-  hasScrollingHeader = isTab,
+  hasScrollingHeader,
   children,
 }: ScrollScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isShortScreen = useIsShortScreen();
+  const isHeaderFixed = !isTab && !hasScrollingHeader && !isShortScreen;
   const bottomPadding = insets.bottom + (isTab ? TAB_BAR_CLEARANCE : 0);
   return (
     <Screen>
-      {!hasScrollingHeader && header}
+      {isHeaderFixed && header}
       <ScrollView
+        // A hardware keyboard can then scroll content that has no control.
+        tabIndex={0}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
           styles.scrollContent,
           !footer && { paddingBottom: bottomPadding },
         ]}
       >
-        {hasScrollingHeader && header}
+        {!isHeaderFixed && header}
         <View style={styles.content}>{children}</View>
       </ScrollView>
       {footer && (

@@ -1,16 +1,5 @@
+import { GUIDE_IDS } from '../domain/guideIds';
 import { getGuide, getMissingVersion } from './getGuide';
-
-const GUIDE_IDS = [
-  'actionButton',
-  'backTap',
-  'controlCenter',
-  'lockButton',
-  'voice',
-  'homeWidget',
-  'lockWidget',
-  'googleCalendar',
-  'timeTree',
-] as const;
 
 function listSteps(platform) {
   return GUIDE_IDS.flatMap(guideId => getGuide(guideId, platform).steps);

@@ -6,9 +6,10 @@ import {
 } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
+import type { TodoForm } from './useTodoForm';
 
 /** Asks before Cancel, back or a backdrop tap discards changed text. */
-export function useFormExit(hasChangedText: boolean) {
+export function useFormExit(form: TodoForm, hasChangedText: boolean) {
   const navigation = useNavigation();
   const route = useRoute();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -17,7 +18,7 @@ export function useFormExit(hasChangedText: boolean) {
   usePreventRemove(hasChangedText, ({ data }) => {
     if (isClosingRef.current) {
       navigation.dispatch(data.action);
-    } else {
+    } else if (!form.isSaving()) {
       Keyboard.dismiss();
       setIsConfirming(true);
     }
@@ -28,6 +29,9 @@ export function useFormExit(hasChangedText: boolean) {
     keepEditing: () => setIsConfirming(false),
     /** Closes the form without asking. */
     closeForm: () => {
+      if (isClosingRef.current) {
+        return;
+      }
       isClosingRef.current = true;
       // Naming the route keeps a screen that a shortcut opened above it meanwhile.
       navigation.dispatch({

@@ -27,6 +27,7 @@ export function useTodoForm(initialChanges: Partial<TodoFields> = {}) {
     hasSaveFailed,
     /** The time that the picker opened on. Null while it is closed. */
     pickerInitialDueAtMs,
+    isSaving: () => isSavingRef.current,
     changeFields,
     openPicker: (dueAtMs: number) => setPickerInitialDueAtMs(dueAtMs),
     closePicker: () => setPickerInitialDueAtMs(null),

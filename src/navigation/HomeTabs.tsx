@@ -2,7 +2,7 @@ import {
   createBottomTabNavigator,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useSettings } from '../hooks/useSettings';
 import { useAppSelector } from '../hooks/useStore';
 import { FirstRunScreen } from '../screens/FirstRun/FirstRunScreen';
@@ -10,7 +10,7 @@ import { ListScreen } from '../screens/List/ListScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { SetupScreen } from '../screens/Setup/SetupScreen';
 import { selectLoadStatus } from '../store/selectors';
-import type { TabParamList } from './routes';
+import type { RootScreenProps, TabParamList } from './routes';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabParamList>();
@@ -18,7 +18,7 @@ const Tab = createBottomTabNavigator<TabParamList>();
 const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
 /** The tabs, or the first-run screen until the user has passed it. */
-export function HomeTabs() {
+export function HomeTabs({ navigation }: RootScreenProps<'Home'>) {
   const { settings, changeSettings } = useSettings();
   const { isLoaded, areUnreadable } = useAppSelector(state => state.settings);
   const isLoading = useAppSelector(
@@ -26,8 +26,10 @@ export function HomeTabs() {
   );
   // A failed write must not hold the user on the first-run screen.
   const [isFirstRunPassed, setIsFirstRunPassed] = useState(false);
+  // After a shortcut, the screen above the tabs renders first.
+  const canRender = useDeferredValue(true, navigation.isFocused());
 
-  if (isLoading && !isLoaded) {
+  if (!canRender || (isLoading && !isLoaded)) {
     return null;
   }
   if (

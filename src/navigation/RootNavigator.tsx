@@ -3,10 +3,12 @@ import {
   DefaultTheme,
   NavigationContainer,
   useNavigationContainerRef,
+  type NavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo, useState } from 'react';
-import { useAppDispatch, useAppSelector } from '../hooks/useStore';
+import type { LaunchTarget } from '../domain/launch';
+import { useAppDispatch, useAppSelector, useAppStore } from '../hooks/useStore';
 import { CalendarAccessScreen } from '../screens/CalendarAccess/CalendarAccessScreen';
 import { CalendarPickerScreen } from '../screens/CalendarPicker/CalendarPickerScreen';
 import { ClearDoneScreen } from '../screens/ClearDone/ClearDoneScreen';
@@ -44,27 +46,43 @@ function useNavigationTheme() {
   }, [colors, isDark]);
 }
 
-export function RootNavigator() {
+interface LaunchTargetOpenerProps {
+  navigationRef: NavigationContainerRef<RootStackParamList>;
+  initialTarget: LaunchTarget | null;
+}
+
+/** A component of its own, so that a launch does not render every screen again. */
+function LaunchTargetOpener({
+  navigationRef,
+  initialTarget,
+}: LaunchTargetOpenerProps) {
   const dispatch = useAppDispatch();
-  const navigationRef = useNavigationContainerRef<RootStackParamList>();
-  const launchTarget = useAppSelector(state => state.system.launchTarget);
-  const [initialState] = useState(() => getInitialState(launchTarget));
-  const [isReady, setIsReady] = useState(false);
+  const target = useAppSelector(state => state.system.launchTarget);
 
   useEffect(() => {
-    if (isReady && launchTarget) {
-      openLaunchTarget(navigationRef, launchTarget);
-      dispatch(launchTargetChanged(null));
+    if (!target) {
+      return;
     }
-  }, [dispatch, isReady, launchTarget, navigationRef]);
+    // The initial state already holds the screen of a cold launch.
+    if (target !== initialTarget || target.screen === 'list') {
+      openLaunchTarget(navigationRef, target);
+    }
+    dispatch(launchTargetChanged(null));
+  }, [dispatch, initialTarget, navigationRef, target]);
+  return null;
+}
+
+export function RootNavigator() {
+  const store = useAppStore();
+  const navigationRef = useNavigationContainerRef<RootStackParamList>();
+  const [initialTarget] = useState(store.getState().system.launchTarget);
 
   return (
     <NavigationContainer
       ref={navigationRef}
       theme={useNavigationTheme()}
-      initialState={initialState}
+      initialState={getInitialState(initialTarget)}
       documentTitle={{ enabled: false }}
-      onReady={() => setIsReady(true)}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Home" component={HomeTabs} />
@@ -86,6 +104,10 @@ export function RootNavigator() {
           <Stack.Screen name="DeleteAll" component={DeleteAllScreen} />
         </Stack.Group>
       </Stack.Navigator>
+      <LaunchTargetOpener
+        navigationRef={navigationRef}
+        initialTarget={initialTarget}
+      />
     </NavigationContainer>
   );
 }

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '../domain/durations';
 import type { TimeContext } from '../domain/localTime';
 import { countDueBy } from '../domain/todoLists';
 import type { Clock } from '../services/Clock';
@@ -17,6 +18,17 @@ export function refreshClock(): AppThunk<void> {
   return (dispatch, _getState, { services }) => {
     const { nowMs, is24Hour } = readTime(services.clock);
     dispatch(clockRead({ nowMs, is24Hour }));
+  };
+}
+
+/** A new reading renders every displayed time, and none changes within a minute. */
+export function refreshStaleClock(): AppThunk<void> {
+  return (dispatch, getState, { services }) => {
+    const toMinute = (epochMs: number) => Math.floor(epochMs / MINUTE_MS);
+    const readingMs = getState().system.clock.nowMs;
+    if (toMinute(readingMs) !== toMinute(services.clock.getCurrentEpochMs())) {
+      dispatch(refreshClock());
+    }
   };
 }
 

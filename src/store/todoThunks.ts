@@ -6,7 +6,7 @@ import { isTodo, type Todo, type TodoRecord } from '../domain/todo';
 import * as rules from '../domain/todoChanges';
 import { countDueBefore } from '../domain/todoLists';
 import { revertChange, type RecordChange } from '../domain/undo';
-import { readTime, refreshClock } from './clockThunks';
+import { readTime, refreshStaleClock } from './clockThunks';
 import type { AppThunk } from './createStore';
 import { selectSettings, selectTodoLists } from './selectors';
 
@@ -39,7 +39,7 @@ function commitRecords(
         createRecords(readTime(services.clock)),
       );
     } finally {
-      dispatch(refreshClock());
+      dispatch(refreshStaleClock());
       void runSync();
     }
   };

@@ -1,18 +1,6 @@
-import type { GuideId } from '../../src/domain/guideIds';
+import { GUIDE_IDS } from '../../src/domain/guideIds';
 import { getGuide } from '../../src/guides/getGuide';
 import type { ScreenState } from './ScreenState';
-
-const GUIDE_IDS: GuideId[] = [
-  'actionButton',
-  'backTap',
-  'controlCenter',
-  'lockButton',
-  'voice',
-  'homeWidget',
-  'lockWidget',
-  'googleCalendar',
-  'timeTree',
-];
 
 export const SETUP_STATES: ScreenState[] = [
   { name: 'setup', isLong: true, open: app => app.openTab('Setup') },

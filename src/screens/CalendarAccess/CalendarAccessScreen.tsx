@@ -1,15 +1,13 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { usePermission } from '../../hooks/usePermission';
-import type { RootScreenProps } from '../../navigation/routes';
 
 /** Explains calendar access before the system asks for it. */
-export function CalendarAccessScreen({
-  navigation,
-}: RootScreenProps<'CalendarAccess'>) {
+export function CalendarAccessScreen() {
   const access = usePermission('calendar');
-  const close = () => navigation.goBack();
+  const { close, closeAndRun } = useCloseScreen();
   return (
     <Dialog
       icon={Calendar}
@@ -19,10 +17,7 @@ export function CalendarAccessScreen({
     >
       <Button
         label={access.status === 'denied' ? 'Open Settings' : 'Continue'}
-        onPress={() => {
-          close();
-          access.requestAccess();
-        }}
+        onPress={() => closeAndRun(() => access.requestAccess())}
       />
       <Button label="Not now" variant="tinted" onPress={close} />
     </Dialog>

@@ -18,11 +18,11 @@ import {
   LOCAL_ACCOUNT_LABEL,
   type Calendar,
 } from '../../domain/calendar';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { usePermission } from '../../hooks/usePermission';
 import { usePhoneQuery } from '../../hooks/usePhoneQuery';
 import { showSettingError, useSettings } from '../../hooks/useSettings';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import type { RootScreenProps } from '../../navigation/routes';
 import { chooseCalendar, listCalendars } from '../../store/settingsThunks';
 import { styles } from './CalendarPickerScreen.styles';
 
@@ -119,9 +119,8 @@ function CalendarChoices({ calendars }: { calendars: Calendar[] }) {
   );
 }
 
-export function CalendarPickerScreen({
-  navigation,
-}: RootScreenProps<'CalendarPicker'>) {
+export function CalendarPickerScreen() {
+  const { close } = useCloseScreen();
   const query = usePhoneQuery(listCalendars);
   return (
     <ScrollScreen
@@ -129,7 +128,7 @@ export function CalendarPickerScreen({
         <ScreenHeader
           title="Calendar"
           subtitle="Where new events go"
-          onBack={() => navigation.goBack()}
+          onBack={close}
         />
       }
     >

@@ -1,16 +1,16 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useAppSelector } from '../../hooks/useStore';
 import { useTodoActions } from '../../hooks/useTodoActions';
-import type { RootScreenProps } from '../../navigation/routes';
 import { selectTodoLists } from '../../store/selectors';
 import { formatCount } from '../../utils/formatCount';
 
-export function ClearDoneScreen({ navigation }: RootScreenProps<'ClearDone'>) {
+export function ClearDoneScreen() {
   const doneCount = useAppSelector(state => selectTodoLists(state).done.length);
   const { clearDoneTodos } = useTodoActions();
-  const close = () => navigation.goBack();
+  const { close, closeAndRun } = useCloseScreen();
   return (
     <Dialog
       icon={Trash}
@@ -22,10 +22,7 @@ export function ClearDoneScreen({ navigation }: RootScreenProps<'ClearDone'>) {
       <Button
         label="Clear"
         variant="danger"
-        onPress={() => {
-          close();
-          void clearDoneTodos();
-        }}
+        onPress={() => closeAndRun(() => clearDoneTodos())}
       />
       <Button label="Cancel" variant="tinted" onPress={close} />
     </Dialog>

@@ -2,8 +2,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { createErrorToastHandler, showToast } from '../../hooks/toast';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useAppDispatch } from '../../hooks/useStore';
-import type { RootScreenProps } from '../../navigation/routes';
 import { deleteAllData } from '../../store/settingsThunks';
 import { formatCount } from '../../utils/formatCount';
 
@@ -23,12 +23,11 @@ function showResult({
   });
 }
 
-export function DeleteAllScreen({ navigation }: RootScreenProps<'DeleteAll'>) {
+export function DeleteAllScreen() {
   const dispatch = useAppDispatch();
-  const close = () => navigation.goBack();
+  const { close, closeAndRun } = useCloseScreen();
 
   function deleteAll(): void {
-    close();
     dispatch(deleteAllData()).then(
       showResult,
       createErrorToastHandler("Couldn't delete your data"),
@@ -43,7 +42,11 @@ export function DeleteAllScreen({ navigation }: RootScreenProps<'DeleteAll'>) {
       message="This removes every to-do, with its reminders and calendar events. It can't be undone."
       onDismiss={close}
     >
-      <Button label="Delete everything" variant="danger" onPress={deleteAll} />
+      <Button
+        label="Delete everything"
+        variant="danger"
+        onPress={() => closeAndRun(deleteAll)}
+      />
       <Button label="Cancel" variant="tinted" onPress={close} />
     </Dialog>
   );

@@ -6,16 +6,17 @@ import { ScrollScreen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Spinner } from '../../components/Spinner';
 import { StatusMessage } from '../../components/StatusMessage';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useAppSelector } from '../../hooks/useStore';
 import type { RootScreenProps } from '../../navigation/routes';
 import { selectLoadStatus, selectTodo } from '../../store/selectors';
 import { EditForm } from './EditForm';
 
-export function EditScreen({ navigation, route }: RootScreenProps<'Edit'>) {
+export function EditScreen({ route }: RootScreenProps<'Edit'>) {
   const todo = useAppSelector(state => selectTodo(state, route.params.todoId));
   const loadStatus = useAppSelector(selectLoadStatus);
-  const goBack = () => navigation.goBack();
-  const header = <ScreenHeader title="Edit to-do" onBack={goBack} />;
+  const { close } = useCloseScreen();
+  const header = <ScreenHeader title="Edit to-do" onBack={close} />;
 
   if (todo) {
     return <EditForm key={todo.id} todo={todo} header={header} />;
@@ -29,7 +30,7 @@ export function EditScreen({ navigation, route }: RootScreenProps<'Edit'>) {
           title="This to-do no longer exists"
           message="It was deleted from Jotbell."
         >
-          <Button label="Go back" onPress={goBack} />
+          <Button label="Go back" onPress={close} />
         </StatusMessage>
       )}
       <LoadFailureMessage />

@@ -7,7 +7,7 @@ import { useSavedMessage } from '../../hooks/useSavedMessage';
 import { useAppDispatch } from '../../hooks/useStore';
 import { useTodoActions } from '../../hooks/useTodoActions';
 import { useTodoForm } from '../../hooks/useTodoForm';
-import { refreshClock } from '../../store/clockThunks';
+import { refreshStaleClock } from '../../store/clockThunks';
 import { editTodo } from '../../store/todoThunks';
 
 export function useEditForm(todo: Todo) {
@@ -17,12 +17,12 @@ export function useEditForm(todo: Todo) {
   const form = useTodoForm();
   // Untouched fields follow the stored to-do, which a notification can change.
   const fields = { ...getTodoFields(todo), ...form.changes };
-  const exit = useFormExit(fields.text.trim() !== todo.text);
+  const exit = useFormExit(form, fields.text.trim() !== todo.text);
 
   useEffect(() => {
     // An earlier toast would cover the buttons.
     hideToast();
-    dispatch(refreshClock());
+    dispatch(refreshStaleClock());
   }, [dispatch]);
 
   /** Resolves to the stored to-do, or undefined when nothing was written. */

@@ -5,12 +5,14 @@ import { ScrollScreen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { getGuide, getMissingVersion } from '../../guides/getGuide';
 import { isActionSupported } from '../../guides/isActionSupported';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { usePhone } from '../../hooks/usePhone';
 import type { RootScreenProps } from '../../navigation/routes';
 import { GuideActionButton } from './GuideActionButton';
 import { StepCard } from './StepCard';
 
-export function GuideScreen({ navigation, route }: RootScreenProps<'Guide'>) {
+export function GuideScreen({ route }: RootScreenProps<'Guide'>) {
+  const { close } = useCloseScreen();
   const { device, shortcutInstaller } = usePhone();
   const guide = getGuide(route.params.guideId, device.platform);
   const missingVersion = getMissingVersion(guide, device.systemVersion);
@@ -21,7 +23,7 @@ export function GuideScreen({ navigation, route }: RootScreenProps<'Guide'>) {
         <ScreenHeader
           title={guide.title}
           subtitle={guide.summary}
-          onBack={() => navigation.goBack()}
+          onBack={close}
         />
       }
       footer={

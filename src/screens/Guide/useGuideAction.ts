@@ -1,5 +1,6 @@
 import type { GuideAction } from '../../guides/Guide';
 import { createErrorToastHandler, showToast } from '../../hooks/toast';
+import { useOpenLink } from '../../hooks/useOpenLink';
 import { usePhone } from '../../hooks/usePhone';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
 import type { LinkOpener } from '../../services/LinkOpener';
@@ -29,15 +30,13 @@ async function openTimeTree(linkOpener: LinkOpener): Promise<void> {
 /** Returns a handler that runs `action` and reports any failure in a toast. */
 export function useGuideAction(action: GuideAction): () => void {
   const { linkOpener, shortcutInstaller } = usePhone();
+  const openLink = useOpenLink();
   const navigation = useRootNavigation();
 
   async function runAction(): Promise<void> {
     switch (action.kind) {
       case 'openLink':
-        if (!(await linkOpener.openLink(action.target))) {
-          showManualFallback("Couldn't open that");
-        }
-        return;
+        return openLink(action.target);
       case 'openTimeTree':
         return openTimeTree(linkOpener);
       case 'chooseCalendar':

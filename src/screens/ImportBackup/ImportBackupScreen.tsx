@@ -1,6 +1,7 @@
 import { Button } from '../../components/Button';
 import { ScrollScreen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import type { RootScreenProps } from '../../navigation/routes';
 import { ImportStepView } from './ImportStepView';
 import { useImportBackup } from './useImportBackup';
@@ -8,6 +9,7 @@ import { useImportBackup } from './useImportBackup';
 export function ImportBackupScreen({
   navigation,
 }: RootScreenProps<'ImportBackup'>) {
+  const { close } = useCloseScreen();
   const { step, chooseFile, startImport } = useImportBackup();
 
   function renderButton() {
@@ -41,12 +43,7 @@ export function ImportBackupScreen({
 
   return (
     <ScrollScreen
-      header={
-        <ScreenHeader
-          title="Import a backup"
-          onBack={() => navigation.goBack()}
-        />
-      }
+      header={<ScreenHeader title="Import a backup" onBack={close} />}
       footer={renderButton()}
     >
       <ImportStepView step={step} />

@@ -2,10 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { View } from 'react-native';
-import {
-  useSafeAreaFrame,
-  useSafeAreaInsets,
-} from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
 import { IconTile } from '../../components/IconTile';
 import { LoadFailureMessage } from '../../components/LoadFailureMessage';
@@ -13,6 +10,7 @@ import { Logo } from '../../components/Logo';
 import { Screen, ScrollScreen } from '../../components/Screen';
 import { StatusMessage } from '../../components/StatusMessage';
 import { TodoList } from '../../components/TodoList/TodoList';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useAppSelector } from '../../hooks/useStore';
 import { IN_APP_LAUNCH } from '../../navigation/routes';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
@@ -27,8 +25,6 @@ import { ListHeader } from './ListHeader';
 import { useStyles } from './ListScreen.styles';
 
 const PLACEHOLDER_OPACITIES = [0.9, 0.6, 0.4, 0.2];
-
-const SHORT_SCREEN_HEIGHT = 700;
 
 function LoadingRows() {
   const styles = useStyles();
@@ -47,7 +43,7 @@ function LoadingRows() {
 }
 
 function EmptyMessage() {
-  const isShortScreen = useSafeAreaFrame().height < SHORT_SCREEN_HEIGHT;
+  const isShortScreen = useIsShortScreen();
   const navigation = useRootNavigation();
   return (
     <StatusMessage

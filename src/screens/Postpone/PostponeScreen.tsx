@@ -19,6 +19,7 @@ import {
   getDayOffset,
 } from '../../domain/formatTime';
 import { countDueBefore } from '../../domain/todoLists';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useAppSelector } from '../../hooks/useStore';
 import { useTime } from '../../hooks/useTime';
 import { useTodoActions } from '../../hooks/useTodoActions';
@@ -33,10 +34,7 @@ const PRESET_ICONS: Record<Preset, LucideIcon> = {
   tomorrow: Sunrise,
 };
 
-export function PostponeScreen({
-  navigation,
-  route,
-}: RootScreenProps<'Postpone'>) {
+export function PostponeScreen({ route }: RootScreenProps<'Postpone'>) {
   const { todoId } = route.params;
   const time = useTime();
   const { postponeTodos } = useTodoActions();
@@ -48,7 +46,7 @@ export function PostponeScreen({
         )
       : selectTodo(state, todoId)?.text,
   );
-  const close = () => navigation.goBack();
+  const { close, closeAndRun } = useCloseScreen();
 
   function formatPresetTime(preset: Preset): string {
     const dueAtMs = getPresetDueAtMs(preset, time);
@@ -73,10 +71,7 @@ export function PostponeScreen({
             icon={PRESET_ICONS[preset]}
             title={PRESET_LABELS[preset]}
             value={formatPresetTime(preset)}
-            onPress={() => {
-              close();
-              void postponeTodos(todoId, preset);
-            }}
+            onPress={() => closeAndRun(() => postponeTodos(todoId, preset))}
           />
         ))}
       </RowList>

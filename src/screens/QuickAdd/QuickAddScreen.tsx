@@ -17,6 +17,7 @@ import { RepeatOptions } from '../../components/TodoForm/RepeatOptions';
 import { TodoTextField } from '../../components/TodoForm/TodoTextField';
 import { formatRepeat } from '../../domain/formatRepeat';
 import { isValidText } from '../../domain/todoText';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useStyles } from './QuickAddScreen.styles';
 import { TimePhraseChip } from './TimePhraseChip';
@@ -25,16 +26,13 @@ import { useQuickAdd } from './useQuickAdd';
 /** Leaves room for the length counter above the keyboard of a small phone. */
 const MAX_TEXT_HEIGHT = 116;
 
-export function QuickAddScreen({
-  navigation,
-  route,
-}: RootScreenProps<'QuickAdd'>) {
+export function QuickAddScreen({ route }: RootScreenProps<'QuickAdd'>) {
   const styles = useStyles();
   const {
     form,
     exit,
     text,
-    insertedPrefill,
+    textFieldKey,
     phrase,
     fields,
     dismissPhrase,
@@ -42,7 +40,7 @@ export function QuickAddScreen({
   } = useQuickAdd(route.params);
   const { dueAtMs, repeatRule, realertIntervalMinutes } = fields;
   const [areOptionsOpen, setAreOptionsOpen] = useState(false);
-  const cancel = () => navigation.goBack();
+  const { close } = useCloseScreen();
 
   const optionsButton = (
     <Chip
@@ -64,7 +62,7 @@ export function QuickAddScreen({
         <Button
           label="Cancel"
           variant="tinted"
-          onPress={cancel}
+          onPress={close}
           style={styles.cancelButton}
         />
         <Button
@@ -85,10 +83,10 @@ export function QuickAddScreen({
             title="Quick Add"
             isTitleHidden
             footer={footer}
-            onDismiss={cancel}
+            onDismiss={close}
           >
             <TodoTextField
-              key={insertedPrefill}
+              key={textFieldKey}
               text={text}
               onChangeText={newText => form.changeFields({ text: newText })}
               shouldFocus

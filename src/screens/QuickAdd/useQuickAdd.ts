@@ -11,30 +11,27 @@ import { useAppDispatch } from '../../hooks/useStore';
 import { useTime } from '../../hooks/useTime';
 import { useTimePhrase } from '../../hooks/useTimePhrase';
 import { useTodoForm } from '../../hooks/useTodoForm';
-import { refreshClock } from '../../store/clockThunks';
+import { refreshStaleClock } from '../../store/clockThunks';
 import { finishQuickAdd } from '../../store/quickAddThunks';
+import { launchTargetChanged } from '../../store/systemSlice';
 import {
   addTodo,
   applyDefaults,
   type NewTodoFields,
 } from '../../store/todoThunks';
+import { useLaterLaunch } from './useLaterLaunch';
 
-export function useQuickAdd({ source, prefillText }: ShortcutLaunch) {
+export function useQuickAdd(launch: ShortcutLaunch) {
   const dispatch = useAppDispatch();
   const { clock } = usePhone();
   const time = useTime();
   const { settings } = useSettings();
   const getSavedMessage = useSavedMessage();
-  const form = useTodoForm({ text: prefillText ?? '' });
+  const [initialText] = useState(launch.prefillText ?? '');
+  const form = useTodoForm({ text: initialText });
   const { text = '' } = form.changes;
-  const exit = useFormExit(text.trim() !== '');
-
-  // A later launch keeps the draft, and adds its own text on a new line.
-  const [insertedPrefill, setInsertedPrefill] = useState(prefillText);
-  if (prefillText !== null && prefillText !== insertedPrefill) {
-    setInsertedPrefill(prefillText);
-    form.changeFields({ text: `${text}\n${prefillText}`.trim() });
-  }
+  const exit = useFormExit(form, ![initialText, ''].includes(text.trim()));
+  const textFieldKey = useLaterLaunch(launch, form);
 
   const [dismissedWords, setDismissedWords] = useState<string | null>(null);
   const isTimeChosen = form.changes.dueAtMs !== undefined;
@@ -57,25 +54,32 @@ export function useQuickAdd({ source, prefillText }: ShortcutLaunch) {
     };
   }
 
-  const savedMessageRef = useRef<string | null>(null);
+  const savedRef = useRef<{ message: string; launch: ShortcutLaunch }>(null);
 
   async function saveTodo(): Promise<void> {
     const [change] = await dispatch(
       addTodo(getFields(clock.getCurrentEpochMs())),
     );
     if (isTodo(change?.after)) {
-      savedMessageRef.current = getSavedMessage(change.after);
-      showToast({ title: savedMessageRef.current, detail: change.after.text });
+      const message = getSavedMessage(change.after);
+      savedRef.current = { message, launch };
+      showToast({ title: message, detail: change.after.text });
     }
     exit.closeForm();
   }
 
   // Unmounting covers Save, Cancel and the system's back action alike.
   const finish = useEffectEvent(() => {
-    void dispatch(finishQuickAdd(source, savedMessageRef.current));
+    const saved = savedRef.current;
+    if (saved && saved.launch !== launch) {
+      // This launch arrived during the save, so it gets a form of its own.
+      dispatch(launchTargetChanged({ screen: 'quickAdd', ...launch }));
+    } else {
+      void dispatch(finishQuickAdd(launch.source, saved?.message ?? null));
+    }
   });
   useEffect(() => {
-    dispatch(refreshClock());
+    dispatch(refreshStaleClock());
     return () => finish();
   }, [dispatch]);
 
@@ -83,7 +87,7 @@ export function useQuickAdd({ source, prefillText }: ShortcutLaunch) {
     form,
     exit,
     text,
-    insertedPrefill,
+    textFieldKey,
     phrase,
     fields: applyDefaults(getFields(time.nowMs), settings),
     dismissPhrase: () => setDismissedWords(phrase?.matchedText ?? null),

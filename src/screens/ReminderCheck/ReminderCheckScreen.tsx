@@ -16,12 +16,12 @@ import { StatusRow } from '../../components/StatusRow';
 import { formatDayAndTime } from '../../domain/formatTime';
 import { MAX_PENDING_COUNT } from '../../domain/reminderPlan';
 import { createErrorToastHandler, showToast } from '../../hooks/toast';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { usePhone } from '../../hooks/usePhone';
 import { usePhoneQuery } from '../../hooks/usePhoneQuery';
 import { useAppDispatch } from '../../hooks/useStore';
 import { useTime } from '../../hooks/useTime';
-import type { RootScreenProps } from '../../navigation/routes';
 import {
   readReminderStatus,
   sendTestReminder,
@@ -153,9 +153,8 @@ function showTestResult(result: 'scheduled' | 'denied'): void {
   );
 }
 
-export function ReminderCheckScreen({
-  navigation,
-}: RootScreenProps<'ReminderCheck'>) {
+export function ReminderCheckScreen() {
+  const { close } = useCloseScreen();
   const dispatch = useAppDispatch();
   const query = usePhoneQuery(readReminderStatus);
 
@@ -172,7 +171,7 @@ export function ReminderCheckScreen({
         <ScreenHeader
           title="Reminder check"
           subtitle="Will my next reminder ring?"
-          onBack={() => navigation.goBack()}
+          onBack={close}
         />
       }
       footer={<Button label="Send a test reminder" onPress={sendTest} />}

@@ -14,8 +14,8 @@ import { StatusMessage } from '../../components/StatusMessage';
 import { TodoList } from '../../components/TodoList/TodoList';
 import { createSearchIndex, searchTodos } from '../../domain/search';
 import type { TodoLists } from '../../domain/todoLists';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useAppSelector } from '../../hooks/useStore';
-import type { RootScreenProps } from '../../navigation/routes';
 import { selectTodoLists } from '../../store/selectors';
 import { SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeContext';
@@ -66,7 +66,8 @@ function SearchResultsView({ query }: { query: string }) {
 
 const SearchResults = memo(SearchResultsView);
 
-export function SearchScreen({ navigation }: RootScreenProps<'Search'>) {
+export function SearchScreen() {
+  const { close } = useCloseScreen();
   const styles = useStyles();
   const { colors, isDark } = useTheme();
   const [query, setQuery] = useState('');
@@ -77,11 +78,7 @@ export function SearchScreen({ navigation }: RootScreenProps<'Search'>) {
       <Screen>
         <HeaderSurface>
           <View style={styles.bar}>
-            <IconButton
-              icon={ChevronLeft}
-              label="Back"
-              onPress={() => navigation.goBack()}
-            />
+            <IconButton icon={ChevronLeft} label="Back" onPress={close} />
             <View style={styles.field}>
               <Icon icon={Search} color="textMuted" size={18} />
               <TextInput

@@ -2,18 +2,18 @@ import { Button } from '../../components/Button';
 import { RowList } from '../../components/Group';
 import { ChoiceRow } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useSettings } from '../../hooks/useSettings';
 import type { RootScreenProps } from '../../navigation/routes';
 import { SETTING_CHOICES } from './settingChoices';
 
 export function SettingChoiceScreen({
-  navigation,
   route,
 }: RootScreenProps<'SettingChoice'>) {
   const { setting } = route.params;
   const { title, description, options } = SETTING_CHOICES[setting];
   const { settings, changeSettings } = useSettings();
-  const close = () => navigation.goBack();
+  const { close, closeAndRun } = useCloseScreen();
   return (
     <Sheet
       title={title}
@@ -27,10 +27,9 @@ export function SettingChoiceScreen({
             key={label}
             title={label}
             isSelected={value === settings[setting]}
-            onPress={() => {
-              close();
-              changeSettings({ [setting]: value });
-            }}
+            onPress={() =>
+              closeAndRun(() => changeSettings({ [setting]: value }))
+            }
           />
         ))}
       </RowList>

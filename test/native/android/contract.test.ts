@@ -96,7 +96,11 @@ describe('launch requests', () => {
   ])('%s opens Quick Add', (_name, text, urlPattern) => {
     const [url] = listCaptures(text, urlPattern);
 
-    const target = parseLaunchRequest({ url, sharedText: '', source: 'widget' });
+    const target = parseLaunchRequest({
+      url,
+      sharedText: '',
+      source: 'widget',
+    });
 
     expect(target.screen).toBe('quickAdd');
   });

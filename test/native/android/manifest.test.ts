@@ -36,7 +36,10 @@ function listLibraryPermissions() {
 }
 
 function listRemovedPermissions() {
-  return findElements(parseXml('release/AndroidManifest.xml'), 'uses-permission')
+  return findElements(
+    parseXml('release/AndroidManifest.xml'),
+    'uses-permission',
+  )
     .filter(element => element.getAttribute('tools:node') === 'remove')
     .map(getName);
 }

@@ -103,23 +103,20 @@ test.each([
   });
 });
 
-test.each(Object.values(FONTS))(
-  'Gradle packages the font %s',
-  fontFamily => {
-    const [assetDirectory] = listCaptures(
-      readProjectFile('android/app/build.gradle'),
-      /assets\.srcDir "(.+)"/g,
-    );
-    const fontPath = path.join(
-      PROJECT_DIRECTORY,
-      'android/app',
-      assetDirectory,
-      `fonts/${fontFamily}.ttf`,
-    );
+test.each(Object.values(FONTS))('Gradle packages the font %s', fontFamily => {
+  const [assetDirectory] = listCaptures(
+    readProjectFile('android/app/build.gradle'),
+    /assets\.srcDir "(.+)"/g,
+  );
+  const fontPath = path.join(
+    PROJECT_DIRECTORY,
+    'android/app',
+    assetDirectory,
+    `fonts/${fontFamily}.ttf`,
+  );
 
-    expect(existsSync(fontPath)).toBe(true);
-  },
-);
+  expect(existsSync(fontPath)).toBe(true);
+});
 
 describe('widget layouts', () => {
   const layoutPaths = XML_PATHS.filter(name =>
