@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import type { ColorName } from '../theme/colors';
 import { useTheme } from '../theme/ThemeContext';
 
@@ -9,8 +10,7 @@ interface IconProps {
   strokeWidth?: number;
 }
 
-/** A decorative icon. The control around it carries the accessibility label. */
-export function Icon({
+function IconView({
   icon: Glyph,
   color,
   size = 20,
@@ -26,3 +26,6 @@ export function Icon({
     />
   );
 }
+
+/** A decorative icon. The control around it carries the accessibility label. */
+export const Icon = memo(IconView);
