@@ -27,21 +27,25 @@ export function createCalendarStore(provider: CalendarProvider): CalendarStore {
     );
   }
 
-  async function findOwnEvent(
-    eventId: string | null,
-    { todoId, lastStartMs }: EventSearchOptions,
-  ): Promise<ProviderEvent | undefined> {
-    const marker = getEventMarker(todoId);
-    const event = eventId === null ? null : await provider.getEvent(eventId);
-    if (event?.notes.includes(marker)) {
-      return event;
-    }
-    const matches = await provider.findEvents(
-      marker,
+  function searchEvents({
+    todoId,
+    lastStartMs,
+  }: EventSearchOptions): Promise<ProviderEvent[]> {
+    return provider.findEvents(
+      getEventMarker(todoId),
       lastStartMs - SEARCH_RADIUS_MS,
       lastStartMs + SEARCH_RADIUS_MS,
     );
-    return matches[0];
+  }
+
+  async function findOwnEvent(
+    eventId: string | null,
+    options: EventSearchOptions,
+  ): Promise<ProviderEvent | undefined> {
+    const event = eventId === null ? null : await provider.getEvent(eventId);
+    return event?.notes.includes(getEventMarker(options.todoId))
+      ? event
+      : (await searchEvents(options))[0];
   }
 
   async function updateEvent(
@@ -55,13 +59,15 @@ export function createCalendarStore(provider: CalendarProvider): CalendarStore {
   }
 
   // Removing an id that an account sync has just replaced does nothing, and
-  // reports no error, so a search checks the result.
+  // reports no error, so a search checks the result. A copy that the user made
+  // has the marker too, and must not be mistaken for the surviving event.
   async function removeEvent(
     { eventId }: ProviderEvent,
     options: EventSearchOptions,
   ): Promise<void> {
+    const hasCopy = (await searchEvents(options)).length > 1;
     await provider.removeEvent(eventId);
-    const remainingEvent = await findOwnEvent(null, options);
+    const [remainingEvent] = hasCopy ? [] : await searchEvents(options);
     if (remainingEvent && remainingEvent.eventId !== eventId) {
       await removeEvent(remainingEvent, options);
     }

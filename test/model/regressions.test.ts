@@ -186,4 +186,14 @@ describe('calendar sync', () => {
 
     expect(phone.state.events).toEqual([]);
   });
+
+  test("keeps the user's copy of an event when its to-do is deleted", async () => {
+    const todoId = await saveTodo();
+    await runThunk(editTodo(todoId, { writeToCalendar: true }));
+    const copy = phone.addEvent({ ...phone.state.events[0], eventId: 'copy' });
+
+    await runThunk(deleteTodo(todoId));
+
+    expect(phone.state.events).toEqual([copy]);
+  });
 });
