@@ -50,7 +50,7 @@ export function createRuntime(services: Services): Runtime {
   }
 
   const { dispatch } = store;
-  const refresh = () => dispatch(refreshApp());
+  const dispatchRefresh = () => dispatch(refreshApp());
   const subscriptions = [
     services.reminderScheduler.onAction(event =>
       dispatch(handleReminderAction(event)),
@@ -64,15 +64,15 @@ export function createRuntime(services: Services): Runtime {
     services.commandDispatcher.onCommandQueued(
       () => void dispatch(processCommands()),
     ),
-    services.device.onForeground(() => void refresh()),
-    services.clock.onChange(() => void refresh()),
+    services.device.onForeground(() => void dispatchRefresh()),
+    services.clock.onChange(() => void dispatchRefresh()),
   ];
-  void refresh();
+  void dispatchRefresh();
 
   return {
     store,
     services,
-    runBackgroundSync: refresh,
+    runBackgroundSync: dispatchRefresh,
     stop: () => subscriptions.forEach(unsubscribe => unsubscribe()),
   };
 }

@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from 'react';
-import { DAY_MS, MINUTE_MS } from '../../src/domain/durations';
+import { DAY_MS, floorToMinute } from '../../src/domain/durations';
 import { toCalendarDate } from '../../src/domain/localTime';
 import type { DateTimePickerProps } from '../../src/services/DateTimePickerProps';
 import { MonthGrid } from './MonthGrid';
@@ -9,7 +9,7 @@ import './picker.css';
 export function InlinePicker(props: PropsWithChildren<DateTimePickerProps>) {
   const { wallTimeMs, isDark, accentColor, children } = props;
   const dayMs = Math.floor(wallTimeMs / DAY_MS) * DAY_MS;
-  const timeOfDayMs = Math.floor((wallTimeMs - dayMs) / MINUTE_MS) * MINUTE_MS;
+  const timeOfDayMs = floorToMinute(wallTimeMs - dayMs);
   const style = {
     colorScheme: isDark ? 'dark' : 'light',
     color: isDark ? '#f9fafb' : '#111827',

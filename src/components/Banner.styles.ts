@@ -18,13 +18,4 @@ export const styles = StyleSheet.create({
     columnGap: SPACING.sm,
   },
   texts: { flexGrow: 1, flexShrink: 1 },
-  notice: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.sm,
-    borderRadius: RADII.tile,
-  },
-  noticeText: { flex: 1 },
 });

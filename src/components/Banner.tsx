@@ -1,12 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useEffect } from 'react';
-import {
-  AccessibilityInfo,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { TONES, type Tone } from '../theme/colors';
 import { useTheme } from '../theme/ThemeContext';
 import { AppText } from './AppText';
@@ -50,31 +43,6 @@ export function Banner({
         </View>
         {action && <TextButton {...action} color={content} />}
       </View>
-    </View>
-  );
-}
-
-interface NoticeProps {
-  message: string;
-  tone: 'warning' | 'danger';
-}
-
-/** A one-line warning or error beside a field. It is announced when it appears. */
-export function Notice({ message, tone }: NoticeProps) {
-  const { colors } = useTheme();
-  const { background, content } = TONES[tone];
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
-  return (
-    <View
-      role="alert"
-      style={[styles.notice, { backgroundColor: colors[background] }]}
-    >
-      <Icon icon={TriangleAlert} color={content} size={16} />
-      <AppText variant="control" color={content} style={styles.noticeText}>
-        {message}
-      </AppText>
     </View>
   );
 }

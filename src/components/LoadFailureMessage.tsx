@@ -1,5 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { showToast } from '../hooks/toast';
+import { showToast } from './toast';
 import { useAppDispatch, useAppSelector } from '../hooks/useStore';
 import { refreshApp } from '../store/commandThunks';
 import type { AppThunk } from '../store/createStore';

@@ -7,7 +7,7 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { hideToast } from '../hooks/toast';
+import { hideToast } from './toast';
 import { ANIMATION_MS, SPACING } from '../theme/metrics';
 import { useStyles } from './Overlay.styles';
 

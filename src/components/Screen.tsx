@@ -43,7 +43,7 @@ export function ScrollScreen({
     <Screen>
       {isHeaderFixed && header}
       <ScrollView
-        // A hardware keyboard can then scroll content that has no control.
+        // Makes content without a control reachable for keyboard navigation.
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[

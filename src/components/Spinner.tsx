@@ -7,7 +7,8 @@ export function Spinner({ label }: { label: string }) {
   const { colors } = useTheme();
   return (
     <ActivityIndicator
-      aria-label={label}
+      accessible
+      accessibilityLabel={label}
       size="large"
       color={colors.accent}
       style={styles.spinner}

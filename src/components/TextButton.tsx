@@ -7,6 +7,7 @@ interface TextButtonProps {
   label: string;
   onPress: () => void;
   color?: ColorName;
+  isInToast?: boolean;
 }
 
 /** A compact action at the end of a row, heading, banner or toast. */
@@ -14,9 +15,16 @@ export function TextButton({
   label,
   onPress,
   color = 'accentStrong',
+  isInToast,
 }: TextButtonProps) {
   return (
-    <Touchable label={label} onPress={onPress} style={styles.button}>
+    // A toast's swipe gesture would otherwise take over a tap that moves slightly.
+    <Touchable
+      label={label}
+      onPress={onPress}
+      cancelable={!isInToast}
+      style={styles.button}
+    >
       <AppText variant="button" color={color} style={styles.label}>
         {label}
       </AppText>

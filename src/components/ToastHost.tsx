@@ -1,10 +1,12 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
-import { hideToast, type ToastOptions } from '../hooks/toast';
-import { TAB_BAR_CLEARANCE } from '../theme/metrics';
+import { hideToast, type ToastOptions } from './toast';
+import { ANIMATION_MS, SPACING, TAB_BAR_CLEARANCE } from '../theme/metrics';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { TextButton } from './TextButton';
@@ -36,6 +38,7 @@ function ToastCard({ title, detail, isError, onUndo }: ToastOptions) {
         <TextButton
           label="Undo"
           color="accentTint"
+          isInToast
           onPress={() => {
             hideToast();
             onUndo();
@@ -54,12 +57,20 @@ const TOAST_CONFIG = {
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState(state => state.height);
+  const duration = useReducedMotion() ? 0 : ANIMATION_MS.long;
   return (
     <Toast
       type="message"
       config={TOAST_CONFIG}
       position="bottom"
-      bottomOffset={insets.bottom + TAB_BAR_CLEARANCE}
+      animationConfig={{ type: 'timing', duration }}
+      // The library avoids the keyboard on iOS only.
+      avoidKeyboard={false}
+      bottomOffset={Math.max(
+        insets.bottom + TAB_BAR_CLEARANCE,
+        keyboardHeight + SPACING.sm,
+      )}
     />
   );
 }

@@ -1,4 +1,4 @@
-/** The reminders beyond each to-do's first: next occurrences and follow-up alerts. */
+/** The reminders beyond each to-do's first: later occurrences and follow-up alerts. */
 import { MINUTE_MS } from './durations';
 import type { TimeContext } from './localTime';
 import { takeSoonest, type ReminderSlot } from './reminderSlot';
@@ -8,24 +8,37 @@ import { countDueBy } from './todoLists';
 
 const MAX_EXTRA_COUNT = 20;
 
+/** With its first reminder and its next occurrence, a daily repeat then rings for a week. */
+const MAX_SPARE_OCCURRENCE_COUNT = 5;
+
 /** Few to-dos share the follow-up slots, so that each gets a useful series. */
 const MAX_FOLLOWED_TODO_COUNT = 5;
 
-function findNextOccurrenceSlot(
+/** Lists the `count` occurrences that follow both the current one and now. */
+function listOccurrenceSlots(
   todo: Todo,
+  count: number,
   { nowMs, zone }: TimeContext,
-): ReminderSlot | null {
+): ReminderSlot[] {
   if (!todo.repeat) {
-    return null;
+    return [];
   }
-  const afterMs = Math.max(nowMs, Date.parse(todo.dueAt));
-  const { dueAtMs } = getNextOccurrence(todo.repeat, afterMs, zone);
-  return {
-    kind: 'nextOccurrence',
-    todo,
-    firesAtMs: dueAtMs,
-    scheduledDueAt: dueAtMs,
+  const slots: ReminderSlot[] = [];
+  let occurrence = {
+    repeat: todo.repeat,
+    dueAtMs: Math.max(nowMs, Date.parse(todo.dueAt)),
   };
+  while (slots.length < count) {
+    occurrence = getNextOccurrence(occurrence.repeat, occurrence.dueAtMs, zone);
+    const { dueAtMs } = occurrence;
+    slots.push({
+      kind: 'laterOccurrence',
+      todo,
+      firesAtMs: dueAtMs,
+      scheduledDueAt: dueAtMs,
+    });
+  }
+  return slots;
 }
 
 /** The due time that follow-up alerts count from. An ignored repeat's is its latest occurrence. */
@@ -41,7 +54,7 @@ function listFollowUpSlots(todo: Todo, time: TimeContext): ReminderSlot[] {
   }
   const intervalMs = todo.realertIntervalMinutes * MINUTE_MS;
   const scheduledDueAt = getAlertedDueAtMs(todo, time);
-  const endMs = findNextOccurrenceSlot(todo, time)?.firesAtMs ?? Infinity;
+  const endMs = listOccurrenceSlots(todo, 1, time)[0]?.firesAtMs ?? Infinity;
   const elapsedCount = Math.max(
     0,
     Math.floor((time.nowMs - scheduledDueAt) / intervalMs),
@@ -88,7 +101,25 @@ function pickFollowedTodos(todos: Todo[], time: TimeContext): Todo[] {
     .map(({ todo }) => todo);
 }
 
-/** Each repeat's next occurrence comes first, then follow-up alerts. `openTodos` is sorted by due time. */
+/** Keeps repeats ringing through several ignored occurrences, since iOS may not run the app in between. */
+function listSpareOccurrenceSlots(
+  repeatingTodos: Todo[],
+  count: number,
+  time: TimeContext,
+): ReminderSlot[] {
+  const countPerTodo = Math.min(MAX_SPARE_OCCURRENCE_COUNT, count);
+  return takeSoonest(
+    repeatingTodos.flatMap(todo =>
+      listOccurrenceSlots(todo, 1 + countPerTodo, time).slice(1),
+    ),
+    count,
+  );
+}
+
+/**
+ * Each repeat's next occurrence comes first, then follow-up alerts, then
+ * further occurrences. `openTodos` is sorted by due time.
+ */
 export function planExtraSlots(
   openTodos: Todo[],
   time: TimeContext,
@@ -96,14 +127,20 @@ export function planExtraSlots(
   const todos = openTodos.filter(
     todo => todo.repeat || todo.realertIntervalMinutes,
   );
-  const occurrenceSlots = takeSoonest(
-    todos.flatMap(todo => findNextOccurrenceSlot(todo, time) ?? []),
+  const nextSlots = takeSoonest(
+    todos.flatMap(todo => listOccurrenceSlots(todo, 1, time)),
     MAX_EXTRA_COUNT,
   );
+  const freeCount = MAX_EXTRA_COUNT - nextSlots.length;
   const followUpSlots = shareFollowUpSlots(
     pickFollowedTodos(todos, time),
-    MAX_EXTRA_COUNT - occurrenceSlots.length,
+    freeCount,
     time,
   );
-  return [...occurrenceSlots, ...followUpSlots];
+  const spareSlots = listSpareOccurrenceSlots(
+    nextSlots.map(slot => slot.todo),
+    freeCount - followUpSlots.length,
+    time,
+  );
+  return [...nextSlots, ...followUpSlots, ...spareSlots];
 }

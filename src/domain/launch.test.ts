@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { textArbitrary } from '../../test/support/arbitraries';
-import { getTodoUrl, parseLaunchRequest } from './launch';
+import { getTodoUrl, parseLaunchRequest, parseTodoUrl } from './launch';
 
 function parseUrl(url, sharedText = '') {
   return parseLaunchRequest({ url, sharedText, source: 'backTap' });
@@ -82,10 +82,7 @@ describe('properties', () => {
   test("any to-do's link opens Edit", () => {
     fc.assert(
       fc.property(fc.uuid(), todoId => {
-        expect(parseUrl(getTodoUrl(todoId))).toEqual({
-          screen: 'edit',
-          todoId,
-        });
+        expect(parseTodoUrl(getTodoUrl(todoId))).toBe(todoId);
       }),
     );
   });

@@ -42,6 +42,11 @@ export function getTodoUrl(todoId: string): string {
   return `jotbell://todo/${todoId}`;
 }
 
+/** Returns the id in a `jotbell://todo/<id>` link, or null for any other. */
+export function parseTodoUrl(url: string): string | null {
+  return TODO_URL_PATTERN.exec(url)?.[1] ?? null;
+}
+
 /** Returns null when the percent-encoding is invalid. */
 function decodeTextParameter(query: string): string | null {
   const encodedText = TEXT_PARAMETER_PATTERN.exec(query)?.[1] ?? '';
@@ -52,7 +57,7 @@ function decodeTextParameter(query: string): string | null {
   }
 }
 
-/** Decides which screen a launch request opens. No request saves anything. */
+/** Decides which screen any other launch request opens. No request saves anything. */
 export function parseLaunchRequest({
   url,
   sharedText,
@@ -60,10 +65,6 @@ export function parseLaunchRequest({
 }: LaunchRequest): LaunchTarget {
   if (url.length > MAX_URL_LENGTH) {
     return { screen: 'list', problem: 'tooLong' };
-  }
-  const todoId = TODO_URL_PATTERN.exec(url)?.[1];
-  if (todoId !== undefined) {
-    return { screen: 'edit', todoId };
   }
   const addMatch = ADD_URL_PATTERN.exec(url);
   if (!addMatch) {

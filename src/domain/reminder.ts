@@ -12,7 +12,7 @@ export interface Reminder {
 }
 
 export interface ReminderActionEvent {
-  action: 'got-it' | 'snooze-10' | 'open';
+  action: 'got-it' | 'snooze-10';
   todoId: string;
   tappedAt: number;
   scheduledDueAt: number;

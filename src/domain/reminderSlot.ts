@@ -2,7 +2,7 @@ import type { Todo } from './todo';
 
 /** One notification that the plan may schedule. Times are epoch milliseconds. */
 export interface ReminderSlot {
-  kind: 'first' | 'nextOccurrence' | 'followUp';
+  kind: 'first' | 'laterOccurrence' | 'followUp';
   todo: Todo;
   firesAtMs: number;
   scheduledDueAt: number;

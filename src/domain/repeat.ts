@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS, WEEK_MS } from './durations';
+import { DAY_MS, floorToMinute, HOUR_MS, WEEK_MS } from './durations';
 import {
   toCalendarDate,
   toEpochMs,
@@ -61,7 +61,7 @@ export function startRepeat(
 ): Repeat {
   const { unit, interval, weekdays } = rule;
   const wallTimeMs = toWallTime(dueAtMs, getSeriesZone(rule, zone));
-  const anchorMs = Math.floor(wallTimeMs / MINUTE_MS) * MINUTE_MS;
+  const anchorMs = floorToMinute(wallTimeMs);
   return { unit, interval, weekdays, anchorMs, occurrenceMs: anchorMs };
 }
 

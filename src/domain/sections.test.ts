@@ -1,6 +1,10 @@
 import { buildTodo } from '../../test/support/buildTodo';
-import { buildTodoDueAt } from '../../test/support/buildTodos';
-import { createTimeContext, toInstant } from '../../test/support/newYorkTime';
+import { buildDailyTodo, buildTodoDueAt } from '../../test/support/buildTodos';
+import {
+  createTimeContext,
+  parseLocalTime,
+  toInstant,
+} from '../../test/support/newYorkTime';
 import { listSections, summarizeDay } from './sections';
 import { createTodoLists } from './todoLists';
 
@@ -51,9 +55,21 @@ test("the day's summary counts what was done today, is overdue or is still due",
   ]);
 
   expect(summarizeDay(lists, createTimeContext('14:00'))).toMatchObject({
-    nextTodo: { id: 'today' },
+    next: { todo: { id: 'today' } },
     overdueCount: 1,
     doneTodayCount: 1,
     totalTodayCount: 3,
+  });
+});
+
+test("an overdue repeat's next occurrence can be the next to-do", () => {
+  const lists = createTodoLists([
+    buildDailyTodo('2027-01-11 15:00', { id: 'daily' }),
+    buildTodoDueAt('16:00', { id: 'later' }),
+  ]);
+
+  expect(summarizeDay(lists, createTimeContext('14:00')).next).toMatchObject({
+    todo: { id: 'daily' },
+    dueAtMs: parseLocalTime('15:00'),
   });
 });

@@ -3,6 +3,7 @@ import {
   getNextMidnightMs,
   type TimeContext,
 } from './localTime';
+import { getNextOccurrence } from './repeat';
 import type { Todo } from './todo';
 import { countDoneSince, countDueBefore, type TodoLists } from './todoLists';
 
@@ -13,8 +14,13 @@ export interface Section {
   todos: readonly Todo[];
 }
 
+interface DueTodo {
+  todo: Todo;
+  dueAtMs: number;
+}
+
 export interface DaySummary {
-  nextTodo: Todo | undefined;
+  next: DueTodo | undefined;
   overdueCount: number;
   doneTodayCount: number;
   /** Done today, overdue, and still due today. */
@@ -37,6 +43,27 @@ export function listSections(
   return sections.filter(section => section.todos.length > 0);
 }
 
+/** An overdue repeat's next occurrence can come before the first upcoming to-do. */
+function findNextDue(
+  openTodos: readonly Todo[],
+  overdueCount: number,
+  { nowMs, zone }: Pick<TimeContext, 'nowMs' | 'zone'>,
+): DueTodo | undefined {
+  const upcomingTodo = openTodos[overdueCount];
+  let next = upcomingTodo && {
+    todo: upcomingTodo,
+    dueAtMs: Date.parse(upcomingTodo.dueAt),
+  };
+  for (const todo of openTodos.slice(0, overdueCount)) {
+    const occurrence =
+      todo.repeat && getNextOccurrence(todo.repeat, nowMs, zone);
+    if (occurrence && occurrence.dueAtMs < (next?.dueAtMs ?? Infinity)) {
+      next = { todo, dueAtMs: occurrence.dueAtMs };
+    }
+  }
+  return next;
+}
+
 export function summarizeDay(
   { open, done }: TodoLists,
   { nowMs, zone }: TimeContext,
@@ -45,7 +72,7 @@ export function summarizeDay(
   const overdueCount = countDueBefore(open, nowMs);
   const doneTodayCount = countDoneSince(done, dayStartMs);
   return {
-    nextTodo: open[overdueCount],
+    next: findNextDue(open, overdueCount, { nowMs, zone }),
     overdueCount,
     doneTodayCount,
     totalTodayCount:

@@ -59,13 +59,20 @@ export function getTodoFields(todo: Todo): TodoFields {
   };
 }
 
-/** A new time or rule restarts the series. Any other change leaves it as it is. */
+export interface TodoChanges extends Partial<TodoFields> {
+  /** `dueAtMs` moves only the current occurrence of a repeat. */
+  isPostponement?: boolean;
+}
+
+/** A new rule restarts the series, and so does a new time that is not a postponement. */
 function getEditedRepeat(
   todo: Todo,
-  changes: Partial<TodoFields>,
+  changes: TodoChanges,
   { zone }: TimeContext,
 ): Todo['repeat'] {
-  if (changes.dueAtMs === undefined && changes.repeatRule === undefined) {
+  const seriesDueAtMs =
+    changes.isPostponement && todo.repeat ? undefined : changes.dueAtMs;
+  if (seriesDueAtMs === undefined && changes.repeatRule === undefined) {
     return todo.repeat;
   }
   const { repeatRule = todo.repeat } = changes;
@@ -74,13 +81,13 @@ function getEditedRepeat(
     : Date.parse(todo.dueAt);
   return (
     repeatRule &&
-    startRepeat(repeatRule, changes.dueAtMs ?? unsnoozedDueAtMs, zone)
+    startRepeat(repeatRule, seriesDueAtMs ?? unsnoozedDueAtMs, zone)
   );
 }
 
 export function editTodo(
   todo: Todo,
-  changes: Partial<TodoFields>,
+  changes: TodoChanges,
   time: TimeContext,
 ): Todo {
   const fields = { ...getTodoFields(todo), ...changes };
@@ -102,6 +109,18 @@ export function postponeTodo(todo: Todo, dueAtMs: number, nowMs: number): Todo {
     dueAt: toIsoString(dueAtMs),
     updatedAt: toIsoString(nowMs),
   };
+}
+
+/** For "Move all", which must not silence an occurrence that comes before `dueAtMs`. */
+export function postponeOverdueTodo(
+  todo: Todo,
+  dueAtMs: number,
+  { nowMs, zone }: TimeContext,
+): Todo {
+  const next = todo.repeat && getNextOccurrence(todo.repeat, nowMs, zone);
+  return next && next.dueAtMs <= dueAtMs
+    ? { ...postponeTodo(todo, next.dueAtMs, nowMs), repeat: next.repeat }
+    : postponeTodo(todo, dueAtMs, nowMs);
 }
 
 export function snoozeTodo(

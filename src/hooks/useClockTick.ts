@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
-import { MINUTE_MS } from '../domain/durations';
+import { floorToMinute, MINUTE_MS } from '../domain/durations';
 import { countDueBefore } from '../domain/todoLists';
 import { tickClock } from '../store/clockThunks';
 import { usePhone } from './usePhone';
 import { useAppDispatch, useAppSelector } from './useStore';
 
-/** A clock that stands still at a due time must not cause a busy loop. */
+/** A clock that does not advance at a due time must not cause a busy loop. */
 const MIN_DELAY_MS = 500;
 
 /** Reads the clock at each minute and just after each due time. */
@@ -19,8 +19,7 @@ export function useClockTick(): void {
   );
 
   useEffect(() => {
-    const nextMinuteMs =
-      (Math.floor(reading.nowMs / MINUTE_MS) + 1) * MINUTE_MS;
+    const nextMinuteMs = floorToMinute(reading.nowMs) + MINUTE_MS;
     const overdueAtMs = nextDueAt ? Date.parse(nextDueAt) + 1 : Infinity;
     const delayMs =
       Math.min(nextMinuteMs, overdueAtMs) - clock.getCurrentEpochMs();

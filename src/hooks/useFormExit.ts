@@ -8,19 +8,20 @@ import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import type { TodoForm } from './useTodoForm';
 
-/** Asks before Cancel, back or a backdrop tap discards changed text. */
-export function useFormExit(form: TodoForm, hasChangedText: boolean) {
+/** Asks before Cancel, back or a backdrop tap discards changes. */
+export function useFormExit(form: TodoForm, hasChanges: boolean) {
   const navigation = useNavigation();
   const route = useRoute();
   const [isConfirming, setIsConfirming] = useState(false);
   const isClosingRef = useRef(false);
 
-  usePreventRemove(hasChangedText, ({ data }) => {
+  usePreventRemove(hasChanges, ({ data }) => {
     if (isClosingRef.current) {
       navigation.dispatch(data.action);
     } else if (!form.isSaving()) {
       Keyboard.dismiss();
-      setIsConfirming(true);
+      // Android's back button also closes the question.
+      setIsConfirming(!isConfirming);
     }
   });
 

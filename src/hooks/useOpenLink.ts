@@ -1,5 +1,5 @@
 import type { LinkTarget } from '../services/LinkOpener';
-import { showToast } from './toast';
+import { showToast } from '../components/toast';
 import { usePhone } from './usePhone';
 
 /** Returns a function that opens a link, and tells the user if nothing opens. */

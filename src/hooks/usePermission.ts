@@ -1,7 +1,7 @@
 import type { PermissionKind } from '../services/PermissionService';
 import { fixPermission, promptForPermission } from '../store/permissionThunks';
 import { selectPermissions } from '../store/selectors';
-import { createErrorToastHandler } from './toast';
+import { createErrorToastHandler } from '../components/toast';
 import { useAppDispatch, useAppSelector } from './useStore';
 
 const showError = createErrorToastHandler("Couldn't ask for access");

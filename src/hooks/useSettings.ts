@@ -1,7 +1,7 @@
 import type { Settings } from '../domain/settings';
 import { selectSettings } from '../store/selectors';
 import { updateSettings } from '../store/settingsThunks';
-import { createErrorToastHandler } from './toast';
+import { createErrorToastHandler } from '../components/toast';
 import { useAppDispatch, useAppSelector } from './useStore';
 
 export const showSettingError = createErrorToastHandler(

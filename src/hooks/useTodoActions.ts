@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
-import type { Preset } from '../domain/dueTimes';
+import { getPresetDueAtMs, type Preset } from '../domain/dueTimes';
 import { formatDayAndTime } from '../domain/formatTime';
 import { isTodo, type Todo } from '../domain/todo';
 import { readTime } from '../store/clockThunks';
 import * as thunks from '../store/todoThunks';
 import { formatCount } from '../utils/formatCount';
-import { createErrorToastHandler, showToast } from './toast';
+import { createErrorToastHandler, showToast } from '../components/toast';
 import { usePhone } from './usePhone';
 import { useAppDispatch } from './useStore';
 
@@ -22,6 +22,11 @@ export function useTodoActions() {
   return useMemo(() => {
     const formatDueAt = ({ dueAt }: Todo) =>
       formatDayAndTime(Date.parse(dueAt), readTime(clock));
+
+    const formatPreset = (preset: Preset) => {
+      const time = readTime(clock);
+      return formatDayAndTime(getPresetDueAtMs(preset, time), time);
+    };
 
     async function applyChange(
       thunk: thunks.ChangeThunk,
@@ -71,7 +76,7 @@ export function useTodoActions() {
             ? thunks.postponeOverdueTodos(preset)
             : thunks.postponeTodo(todoId, preset),
           (todo, count) => ({
-            title: `Moved to ${formatDueAt(todo)}`,
+            title: `Moved to ${count === 1 ? formatDueAt(todo) : formatPreset(preset)}`,
             detail: count === 1 ? todo.text : formatCount(count, 'to-do'),
           }),
         ),

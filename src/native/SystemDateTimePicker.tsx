@@ -2,17 +2,21 @@ import DateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent } from 'react';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import type { DateTimePickerProps } from '../services/DateTimePickerProps';
 
-// In UTC the picker's fields equal the wall time, whatever zone Hermes believes in.
+// In UTC the picker's fields equal the wall time, whatever zone Hermes has cached.
 const TIME_ZONE_NAME = 'UTC';
+
+// The picker keeps its intrinsic width, which can exceed that of a card's content.
+const styles = StyleSheet.create({ inlinePicker: { alignSelf: 'center' } });
 
 function InlinePicker(props: DateTimePickerProps) {
   return (
     <DateTimePicker
       mode="datetime"
       display="inline"
+      style={styles.inlinePicker}
       value={new Date(props.wallTimeMs)}
       timeZoneName={TIME_ZONE_NAME}
       themeVariant={props.isDark ? 'dark' : 'light'}

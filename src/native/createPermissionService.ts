@@ -28,7 +28,9 @@ const SETTINGS_PAGES = {
   exactAlarms: 'alarms',
 } as const;
 
-async function checkSystem(kind: PermissionKind): Promise<SystemStatus[]> {
+async function checkSystemStatuses(
+  kind: PermissionKind,
+): Promise<SystemStatus[]> {
   switch (kind) {
     case 'notifications':
       return [(await checkNotifications()).status];
@@ -41,15 +43,26 @@ async function checkSystem(kind: PermissionKind): Promise<SystemStatus[]> {
   }
 }
 
-async function requestSystem(kind: PermissionKind): Promise<SystemStatus[]> {
+async function requestSystemStatuses(
+  kind: PermissionKind,
+): Promise<SystemStatus[]> {
   switch (kind) {
     case 'notifications':
       return [(await requestNotifications(['alert', 'sound'])).status];
     case 'calendar':
       return Object.values(await requestMultiple(CALENDAR_PERMISSIONS));
     case 'exactAlarms':
-      return checkSystem(kind);
+      return checkSystemStatuses(kind);
   }
+}
+
+/** Android has a notification prompt from API level 33. */
+function hasPrompt(kind: PermissionKind): boolean {
+  return !(
+    kind === 'notifications' &&
+    IS_ANDROID &&
+    Number(Platform.Version) < 33
+  );
 }
 
 const isGranted = (status: SystemStatus) => status === 'granted';
@@ -73,16 +86,18 @@ export function createPermissionService(
 
   return {
     async getStatus(kind): Promise<PermissionStatus> {
-      const statuses = await checkSystem(kind);
+      const statuses = await checkSystemStatuses(kind);
       if (statuses.every(isGranted)) {
         return 'granted';
       }
-      return statuses.some(isRequestable) && !(await wasRefused(kind))
+      return hasPrompt(kind) &&
+        statuses.some(isRequestable) &&
+        !(await wasRefused(kind))
         ? 'undetermined'
         : 'denied';
     },
     async request(kind): Promise<PermissionStatus> {
-      const statuses = await requestSystem(kind);
+      const statuses = await requestSystemStatuses(kind);
       if (statuses.every(isGranted)) {
         return 'granted';
       }

@@ -5,7 +5,10 @@ import {
   useNavigationContainerRef,
   type NavigationContainerRef,
 } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
 import { useEffect, useMemo, useState } from 'react';
 import type { LaunchTarget } from '../domain/launch';
 import { useAppDispatch, useAppSelector, useAppStore } from '../hooks/useStore';
@@ -25,15 +28,38 @@ import { launchTargetChanged } from '../store/systemSlice';
 import { useTheme } from '../theme/ThemeContext';
 import { HomeTabs } from './HomeTabs';
 import { getInitialState, openLaunchTarget } from './launchNavigation';
-import type { RootStackParamList } from './routes';
+import {
+  isOverlayRoute,
+  type RootScreenProps,
+  type RootStackParamList,
+} from './routes';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
-/** Sheets and dialogs animate themselves, so a field can take focus at once. */
-const OVERLAY_OPTIONS = {
-  presentation: 'transparentModal',
-  animation: 'none',
-} as const;
+function getScreenOptions({
+  route,
+}: {
+  route: { name: string };
+}): NativeStackNavigationOptions {
+  // An overlay animates itself, so that its field can take focus at once.
+  return isOverlayRoute(route)
+    ? {
+        headerShown: false,
+        presentation: 'transparentModal',
+        animation: 'none',
+      }
+    : { headerShown: false };
+}
+
+/** Above a modal, iOS would present Edit as a page sheet, whose keyboard covers Save. */
+function getEditOptions({
+  route,
+}: Pick<RootScreenProps<'Edit'>, 'route'>): NativeStackNavigationOptions {
+  return route.params.isAboveOverlay ? { presentation: 'fullScreenModal' } : {};
+}
+
+/** From iOS 26 the back gesture covers the whole screen, and would take a row's swipe. */
+const SEARCH_OPTIONS = { fullScreenGestureEnabled: false };
 
 function useNavigationTheme() {
   const { colors, isDark } = useTheme();
@@ -84,25 +110,28 @@ export function RootNavigator() {
       initialState={getInitialState(initialTarget)}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={getScreenOptions}>
         <Stack.Screen name="Home" component={HomeTabs} />
-        <Stack.Screen name="Edit" component={EditScreen} />
-        <Stack.Screen name="Search" component={SearchScreen} />
+        <Stack.Screen
+          name="Edit"
+          component={EditScreen}
+          options={getEditOptions}
+        />
+        <Stack.Screen
+          name="Search"
+          component={SearchScreen}
+          options={SEARCH_OPTIONS}
+        />
         <Stack.Screen name="Guide" component={GuideScreen} />
         <Stack.Screen name="CalendarPicker" component={CalendarPickerScreen} />
         <Stack.Screen name="ReminderCheck" component={ReminderCheckScreen} />
         <Stack.Screen name="ImportBackup" component={ImportBackupScreen} />
-        <Stack.Group screenOptions={OVERLAY_OPTIONS}>
-          <Stack.Screen name="QuickAdd" component={QuickAddScreen} />
-          <Stack.Screen name="Postpone" component={PostponeScreen} />
-          <Stack.Screen name="ClearDone" component={ClearDoneScreen} />
-          <Stack.Screen
-            name="CalendarAccess"
-            component={CalendarAccessScreen}
-          />
-          <Stack.Screen name="SettingChoice" component={SettingChoiceScreen} />
-          <Stack.Screen name="DeleteAll" component={DeleteAllScreen} />
-        </Stack.Group>
+        <Stack.Screen name="QuickAdd" component={QuickAddScreen} />
+        <Stack.Screen name="Postpone" component={PostponeScreen} />
+        <Stack.Screen name="ClearDone" component={ClearDoneScreen} />
+        <Stack.Screen name="CalendarAccess" component={CalendarAccessScreen} />
+        <Stack.Screen name="SettingChoice" component={SettingChoiceScreen} />
+        <Stack.Screen name="DeleteAll" component={DeleteAllScreen} />
       </Stack.Navigator>
       <LaunchTargetOpener
         navigationRef={navigationRef}

@@ -44,6 +44,14 @@ function ContentFade() {
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
   const activeName = state.routes[state.index]?.name;
+
+  function openTab(name: string): void {
+    // On this event, a tab that is already open scrolls to its top.
+    const target = state.routes.find(route => route.name === name)?.key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(name);
+  }
+
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom + SPACING.sm }]}>
       <ContentFade />
@@ -57,7 +65,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               role="tab"
               label={name}
               aria-selected={isActive}
-              onPress={() => navigation.navigate(name)}
+              onPress={() => openTab(name)}
               style={[styles.tab, isActive && styles.activeTab]}
             >
               <Icon icon={icon} color={color} size={22} />

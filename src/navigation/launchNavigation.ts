@@ -4,10 +4,9 @@ import {
   type InitialState,
   type NavigationContainerRef,
 } from '@react-navigation/native';
-import { shallowEqual } from 'react-redux';
 import type { LaunchTarget } from '../domain/launch';
-import { showToast } from '../hooks/toast';
-import type { RootStackParamList } from './routes';
+import { showToast } from '../components/toast';
+import { isOverlayRoute, type RootStackParamList } from './routes';
 
 const LINK_PROBLEMS = {
   malformed: "The link's text is damaged.",
@@ -32,13 +31,20 @@ export function getInitialState(
     : undefined;
 }
 
+function isEditingTodo(
+  navigation: NavigationContainerRef<RootStackParamList>,
+  todoId: string,
+): boolean {
+  const route = navigation.getCurrentRoute();
+  return route?.name === 'Edit' && route.params?.todoId === todoId;
+}
+
 /** Opens `target` above the current screen, so that closing it restores that screen. */
 export function openLaunchTarget(
   navigation: NavigationContainerRef<RootStackParamList>,
   target: LaunchTarget,
 ): void {
   const routes = navigation.getRootState()?.routes ?? [];
-  const topRoute = routes.at(-1);
 
   if (target.screen === 'list') {
     // An open form keeps its draft.
@@ -55,12 +61,11 @@ export function openLaunchTarget(
     return;
   }
   const { name, params } = getRoute(target);
-  const isOpen =
-    topRoute?.name === name &&
-    (target.screen === 'quickAdd' || shallowEqual(topRoute.params, params));
-  navigation.dispatch(
-    isOpen
-      ? CommonActions.navigate(name, params)
-      : StackActions.push(name, params),
-  );
+  if (target.screen === 'quickAdd') {
+    // `navigate` reuses a Quick Add that is already on top.
+    navigation.dispatch(CommonActions.navigate(name, params));
+  } else if (!isEditingTodo(navigation, target.todoId)) {
+    const isAboveOverlay = routes.some(isOverlayRoute);
+    navigation.dispatch(StackActions.push(name, { ...params, isAboveOverlay }));
+  }
 }

@@ -1,6 +1,5 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { RowRoutes } from '../components/TodoList/TodoList';
 import type { GuideId } from '../domain/guideIds';
 import type { ShortcutLaunch } from '../domain/launch';
 
@@ -13,10 +12,13 @@ export type TabParamList = {
 export type ChoiceSetting =
   'theme' | 'eventMinutes' | 'defaultRealertIntervalMinutes';
 
-export type RootStackParamList = RowRoutes & {
+export type RootStackParamList = {
   Home: NavigatorScreenParams<TabParamList> | undefined;
   QuickAdd: ShortcutLaunch;
+  Edit: { todoId: string; isAboveOverlay?: boolean };
   Search: undefined;
+  /** A null `todoId` moves every overdue to-do. */
+  Postpone: { todoId: string | null };
   ClearDone: undefined;
   Guide: { guideId: GuideId };
   CalendarAccess: undefined;
@@ -34,3 +36,17 @@ export const IN_APP_LAUNCH: ShortcutLaunch = {
   source: 'inApp',
   prefillText: null,
 };
+
+/** The sheets and dialogs, which leave the screen below visible. */
+const OVERLAY_ROUTE_NAMES = [
+  'QuickAdd',
+  'Postpone',
+  'ClearDone',
+  'CalendarAccess',
+  'SettingChoice',
+  'DeleteAll',
+] satisfies (keyof RootStackParamList)[];
+
+export function isOverlayRoute({ name }: { name: string }): boolean {
+  return OVERLAY_ROUTE_NAMES.some(overlayName => overlayName === name);
+}

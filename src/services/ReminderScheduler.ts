@@ -17,8 +17,11 @@ export interface DeliveryRestrictions {
   isBackgroundRestricted: boolean;
 }
 
-/** Each delivery of one tap has the same `commandId`. */
-export type ReminderActionCommand = ReminderActionEvent & { commandId: string };
+export type ReminderActionCommand =
+  /** Each delivery of one button tap has the same `commandId`. */
+  | (ReminderActionEvent & { commandId: string })
+  /** A tap on a notification's body, or on a widget's row. */
+  | { action: 'open'; todoId: string };
 
 export type ReminderActionHandler = (
   event: ReminderActionCommand,

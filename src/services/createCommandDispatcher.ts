@@ -26,6 +26,8 @@ export interface CommandDispatcher {
    * the later ones, which may depend on it.
    */
   dispatchCommands(beforeAcknowledge: () => Promise<void>): Promise<void>;
+  /** Opening a to-do changes nothing, so it bypasses the queue. */
+  dispatchOpenAction(todoId: string): void;
   listQueuedCommands(): Promise<QueuedCommand[]>;
 }
 
@@ -104,6 +106,9 @@ export function createCommandDispatcher(
         await beforeAcknowledge();
         await acknowledgeCommands(commands);
       }),
+    dispatchOpenAction(todoId) {
+      void actionHandler?.({ action: 'open', todoId });
+    },
     async listQueuedCommands() {
       const commands = await readCommands();
       return commands

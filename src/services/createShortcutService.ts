@@ -1,3 +1,4 @@
+import { parseTodoUrl } from '../domain/launch';
 import type { CommandDispatcher } from './createCommandDispatcher';
 import type { LaunchQueue } from './LaunchQueue';
 import type { ShortcutService } from './ShortcutService';
@@ -9,8 +10,16 @@ export function createShortcutService(
 ): ShortcutService {
   return {
     onLaunch(handler) {
-      const deliverRequests = () =>
-        launchQueue.takeLaunchRequests().forEach(request => handler(request));
+      function deliverRequests(): void {
+        for (const request of launchQueue.takeLaunchRequests()) {
+          const todoId = parseTodoUrl(request.url);
+          if (todoId === null) {
+            handler(request);
+          } else {
+            dispatcher.dispatchOpenAction(todoId);
+          }
+        }
+      }
       // Native events are not buffered, so the subscription precedes the read.
       const unsubscribe = launchQueue.onLaunchRequested(deliverRequests);
       deliverRequests();

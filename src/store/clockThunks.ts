@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '../domain/durations';
+import { floorToMinute } from '../domain/durations';
 import type { TimeContext } from '../domain/localTime';
 import { countDueBy } from '../domain/todoLists';
 import type { Clock } from '../services/Clock';
@@ -24,9 +24,11 @@ export function refreshClock(): AppThunk<void> {
 /** A new reading renders every displayed time, and none changes within a minute. */
 export function refreshStaleClock(): AppThunk<void> {
   return (dispatch, getState, { services }) => {
-    const toMinute = (epochMs: number) => Math.floor(epochMs / MINUTE_MS);
     const readingMs = getState().system.clock.nowMs;
-    if (toMinute(readingMs) !== toMinute(services.clock.getCurrentEpochMs())) {
+    if (
+      floorToMinute(readingMs) !==
+      floorToMinute(services.clock.getCurrentEpochMs())
+    ) {
       dispatch(refreshClock());
     }
   };

@@ -3,9 +3,9 @@ import { v4 as createUuid } from 'uuid';
 import type { VoiceRequest } from '../domain/command';
 import { getDefaultDueAtMs } from '../domain/dueTimes';
 import {
-  getTodoUrl,
   parseLaunchRequest,
   type LaunchRequest,
+  type LaunchTarget,
 } from '../domain/launch';
 import { TEST_REMINDER_ID } from '../domain/reminder';
 import { applyReminderAction } from '../domain/reminderActions';
@@ -26,27 +26,27 @@ import { selectPermissions, selectSettings } from './selectors';
 import { launchTargetChanged } from './systemSlice';
 import { applyDefaults, type NewTodoFields } from './todoThunks';
 
-export function handleLaunchRequest(request: LaunchRequest): AppThunk<void> {
+function requestScreen(target: LaunchTarget): AppThunk<void> {
   return dispatch => {
-    const target = parseLaunchRequest(request);
-    const isTestReminder =
-      target.screen === 'edit' && target.todoId === TEST_REMINDER_ID;
     dispatch(refreshClock());
-    if (!isTestReminder) {
-      dispatch(launchTargetChanged(target));
-    }
+    dispatch(launchTargetChanged(target));
   };
+}
+
+export function handleLaunchRequest(request: LaunchRequest): AppThunk<void> {
+  return requestScreen(parseLaunchRequest(request));
 }
 
 export function handleReminderAction(event: ReminderActionCommand): AppThunk {
   return async (dispatch, _getState, { services, repository }) => {
-    const { action, commandId, todoId } = event;
-    if (action === 'open') {
-      const url = getTodoUrl(todoId);
-      dispatch(handleLaunchRequest({ url, sharedText: '', source: 'widget' }));
+    const { todoId } = event;
+    if (event.action === 'open') {
+      if (todoId !== TEST_REMINDER_ID) {
+        dispatch(requestScreen({ screen: 'edit', todoId }));
+      }
       return;
     }
-    await repository.applyCommand(commandId, () =>
+    await repository.applyCommand(event.commandId, () =>
       applyReminderAction(
         repository.getRecord(todoId),
         event,
@@ -130,7 +130,7 @@ export function processCommands(): AppThunk {
   };
 }
 
-/** Catches up with the phone at launch, on foreground and in the background. Never rejects. */
+/** Re-reads the clock, permissions and command queue at launch, on foreground and in the background. Never rejects. */
 export function refreshApp(): AppThunk {
   return async dispatch => {
     dispatch(refreshClock());

@@ -74,7 +74,7 @@ export function addTodo(fields: NewTodoFields): ChangeThunk {
 
 export function editTodo(
   todoId: string,
-  changes: Partial<rules.TodoFields>,
+  changes: rules.TodoChanges,
 ): ChangeThunk {
   return changeTodo(todoId, (todo, time) => [
     rules.editTodo(todo, changes, time),
@@ -113,7 +113,7 @@ export function postponeOverdueTodos(preset: Preset): ChangeThunk {
         const dueAtMs = getPresetDueAtMs(preset, time);
         return open
           .slice(0, countDueBefore(open, time.nowMs))
-          .map(todo => rules.postponeTodo(todo, dueAtMs, time.nowMs));
+          .map(todo => rules.postponeOverdueTodo(todo, dueAtMs, time));
       }),
     );
 }

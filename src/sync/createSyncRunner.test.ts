@@ -1,6 +1,6 @@
 import { createSyncRunner } from './createSyncRunner';
 
-const sleep = durationMs =>
+const waitForDuration = durationMs =>
   new Promise(resolve => setTimeout(resolve, durationMs));
 
 beforeEach(() => {
@@ -11,7 +11,7 @@ beforeEach(() => {
 afterEach(() => jest.restoreAllMocks());
 
 test('requests during a run cause one more run, after it', async () => {
-  const job = jest.fn(() => sleep(100));
+  const job = jest.fn(() => waitForDuration(100));
   const requestRun = createSyncRunner('job', job);
   void requestRun();
   await jest.advanceTimersByTimeAsync(10);
@@ -38,7 +38,7 @@ test('a run that fails is logged and does not reject', async () => {
 });
 
 test('calls that always time out cause one more run, not an endless chain', async () => {
-  const job = jest.fn(awaitCall => awaitCall(sleep(60_000)));
+  const job = jest.fn(awaitCall => awaitCall(waitForDuration(60_000)));
 
   void createSyncRunner('job', job)();
   await jest.runAllTimersAsync();

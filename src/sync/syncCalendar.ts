@@ -8,7 +8,7 @@ import { MINUTE_MS } from '../domain/durations';
 import { isTodo, type Todo, type Tombstone } from '../domain/todo';
 import { NO_EVENT } from '../domain/todoChanges';
 import type { EventLocation } from '../services/CalendarStore';
-import { runForEach } from './createSyncRunner';
+import { runForEach } from './runForEach';
 import { resolveCalendar, type CalendarSyncOptions } from './resolveCalendar';
 import type { SyncSource } from './SyncSource';
 

@@ -4,7 +4,8 @@ import { TEST_REMINDER_ID, type Reminder } from '../domain/reminder';
 import { findRemindedTodo } from '../domain/reminderActions';
 import { MAX_PENDING_COUNT, planReminders } from '../domain/reminderPlan';
 import type { ReminderScheduler } from '../services/ReminderScheduler';
-import { runForEach, type AwaitCall } from './createSyncRunner';
+import type { AwaitCall } from './createSyncRunner';
+import { runForEach } from './runForEach';
 import type { SyncSource } from './SyncSource';
 
 interface ReminderSyncOptions {

@@ -10,7 +10,7 @@ export function createWidgetSync(
 ): (awaitCall: AwaitCall) => Promise<void> {
   let publishedContent: string | null = null;
 
-  function forgetContent(): void {
+  function invalidateContent(): void {
     publishedContent = null;
   }
 
@@ -29,8 +29,8 @@ export function createWidgetSync(
       await awaitCall(call);
     } catch (error) {
       // A call that timed out can still overwrite a later snapshot.
-      forgetContent();
-      call.then(forgetContent, forgetContent);
+      invalidateContent();
+      call.then(invalidateContent, invalidateContent);
       throw error;
     }
   };

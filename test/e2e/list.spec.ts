@@ -135,3 +135,15 @@ test('"Clear done" asks, then removes only done to-dos', async ({ page }) => {
   await expect(app.getByRole('checkbox')).toHaveCount(5);
   await expect(getButton(app, /^Done, /)).toBeHidden();
 });
+
+test('deleting from Edit removes the row from the list behind it', async ({
+  page,
+}) => {
+  const { app } = await openApp(page, { scenario: 'sample' });
+  await getRow(app, 'Buy milk').click();
+
+  await getButton(app, 'Delete').click();
+
+  await expect(getRow(app, 'Call the dentist')).toBeVisible();
+  await expect(getRow(app, 'Buy milk')).toHaveCount(0);
+});

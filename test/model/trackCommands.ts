@@ -14,6 +14,9 @@ export function trackCommands(
   const onAction: typeof reminderScheduler.onAction = handler =>
     reminderScheduler.onAction(event => {
       const result = handler(event);
+      if (event.action === 'open') {
+        return result;
+      }
       log.trackOperation(
         {
           commandId: event.commandId,

@@ -78,12 +78,20 @@ export const postponeOneHour: Transition = (state, nowMs) => [
     : state,
 ];
 
+/** A repeat stops at its next occurrence if that comes sooner. */
+const postponeOverdueTodo: Transition = (state, nowMs) =>
+  postponeOneHour(state, nowMs).map(postponed =>
+    postponed?.status === 'open' && postponed.isRepeating
+      ? { ...postponed, dueAtMs: null }
+      : postponed,
+  );
+
 export const postponeOneHourIfOverdue: Transition = (state, nowMs) => {
   if (state?.dueAtMs === null) {
-    return [state, ...postponeOneHour(state, nowMs)];
+    return [state, ...postponeOverdueTodo(state, nowMs)];
   }
   return state && state.dueAtMs < nowMs
-    ? postponeOneHour(state, nowMs)
+    ? postponeOverdueTodo(state, nowMs)
     : [state];
 };
 

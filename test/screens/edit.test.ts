@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildTodo } from '../support/buildTodo';
+import { buildDailyTodo } from '../support/buildTodos';
 import { allowConsoleOutput } from '../support/failOnConsoleOutput';
 import {
   advanceMinutes,
@@ -139,11 +140,19 @@ describe('Save', () => {
 });
 
 describe('Back', () => {
-  test('leaves without asking when the text is unchanged', async () => {
+  test('leaves without asking when nothing has changed', async () => {
     await renderEdit();
     await pressButton('Back');
 
     expect(getSections()).toEqual({ Today: ['Buy milk'] });
+  });
+
+  test('asks before it discards a changed time', async () => {
+    await renderEdit();
+    await pressButton('Tomorrow 9:00');
+    await pressButton('Back');
+
+    expect(getButton('Keep editing')).toBeOnTheScreen();
   });
 
   test('asks before it discards changed text', async () => {
@@ -197,4 +206,15 @@ describe('status', () => {
     await pressButton('Undo');
     expect(getSections()).toEqual({ Today: ['Buy milk'] });
   });
+});
+
+test('a preset moves only the current occurrence of a repeat', async () => {
+  const phone = await renderEdit(buildDailyTodo('13:00'));
+  await pressButton('+1 h');
+  await pressButton('Save');
+
+  expect(listReminderTimes(phone).slice(0, 2)).toEqual([
+    '2027-01-13T20:00:00.000Z',
+    '2027-01-14T18:00:00.000Z',
+  ]);
 });

@@ -33,14 +33,14 @@ describe('sections', () => {
   });
 
   test('Done starts collapsed, and lists the newest first', async () => {
-    const done = hour => ({
+    const buildDoneFields = hour => ({
       status: 'done',
       doneAt: `2027-01-13T${hour}:00:00.000Z`,
     });
     await renderApp({
       todos: [
-        buildTodoAt('Milk', '10:00', done(15)),
-        buildTodoAt('Lease', '09:00', done(18)),
+        buildTodoAt('Milk', '10:00', buildDoneFields(15)),
+        buildTodoAt('Lease', '09:00', buildDoneFields(18)),
       ],
     });
     expect(screen.getByText('All done')).toBeVisible();

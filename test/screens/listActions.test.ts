@@ -113,6 +113,14 @@ describe('postponing', () => {
     expect(getSections()).toEqual({ Overdue: ['Call mum', 'Buy milk'] });
   });
 
+  test('"Another time" opens Edit', async () => {
+    await renderApp({ todos: [buildTodo()] });
+    await runRowAction('Buy milk', 'postpone');
+    await pressButton('Another time');
+
+    expect(screen.getByText('Edit to-do')).toBeOnTheScreen();
+  });
+
   test('"This evening" is not offered in the evening', async () => {
     await renderApp({
       nowMs: Date.parse('2027-01-13T21:00-05:00'),

@@ -80,7 +80,7 @@ describe('discarding', () => {
     await renderQuickAdd('Buy milk');
     await pressButton(name);
 
-    expect(screen.getByText('Discard your text?')).toBeOnTheScreen();
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
 
   test('"Keep editing" keeps the text', async () => {

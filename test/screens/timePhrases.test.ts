@@ -144,3 +144,14 @@ test('Edit reads no time from the text', async () => {
     dueAt: todo.dueAt,
   });
 });
+
+test('a chosen time keeps a typed repeat', async () => {
+  const phone = await renderApp();
+  await openQuickAdd('pills every day at 8am');
+  await pressButton('+1 h');
+
+  expect(await saveTodo(phone)).toMatchObject({
+    dueAt: '2027-01-13T20:00:00.000Z',
+    repeat: { unit: 'day' },
+  });
+});

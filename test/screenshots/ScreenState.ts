@@ -23,7 +23,7 @@ export function createAppDriver(
 ) {
   const getButton = (name: string | RegExp) =>
     app.getByRole('button', { name, exact: true }).last();
-  const restart = () =>
+  const restartApp = () =>
     page.evaluate(async () => {
       window.simulator.stopApp();
       await new Promise(requestAnimationFrame);
@@ -34,12 +34,12 @@ export function createAppDriver(
     page,
     platform,
     getButton,
-    restart,
-    press: (name: string | RegExp) => getButton(name).click(),
-    choose: (name: string) =>
+    restartApp,
+    pressButton: (name: string | RegExp) => getButton(name).click(),
+    chooseOption: (name: string) =>
       app.getByRole('radio', { name, exact: true }).click(),
     openTab: (name: string) => app.getByRole('tab', { name }).click(),
-    type: (text: string) =>
+    typeText: (text: string) =>
       app.locator('textarea, [role=searchbox]').last().fill(text),
     waitForText: (text: string | RegExp) =>
       app.getByText(text).last().waitFor(),
@@ -49,7 +49,7 @@ export function createAppDriver(
         window.fakePhone.foregroundApp();
       }, kind),
     /** Writes to storage, then restarts the app. */
-    async store(values: Record<string, string>, todos: Todo[] = []) {
+    async storeValues(values: Record<string, string>, todos: Todo[] = []) {
       const records = todos.map(
         todo => [`todo:${todo.id}`, JSON.stringify(todo)] as const,
       );
@@ -57,7 +57,7 @@ export function createAppDriver(
         entries => void Object.assign(window.fakePhone.state.storage, entries),
         { ...values, ...Object.fromEntries(records) },
       );
-      await restart();
+      await restartApp();
     },
   };
 }

@@ -20,7 +20,9 @@ export function scaleText(page: Page, scale: number): Promise<void> {
     const fixedSelector =
       '[role=tablist], [role=img], [aria-hidden=true], .picker';
     const sizes = [
-      ...phone.querySelectorAll<HTMLElement>('[dir=auto], [dir=auto] span, textarea, input'),
+      ...phone.querySelectorAll<HTMLElement>(
+        '[dir=auto], [dir=auto] span, textarea, input',
+      ),
     ]
       .filter(element => !element.closest(fixedSelector))
       .map(element => {

@@ -8,15 +8,15 @@ function createQuickAddOpener(
   ...buttonNames: (string | RegExp)[]
 ) {
   return async (app: AppDriver) => {
-    await app.press('Add to-do');
-    await app.type(text);
+    await app.pressButton('Add to-do');
+    await app.typeText(text);
     for (const name of buttonNames) {
-      await app.press(name);
+      await app.pressButton(name);
     }
   };
 }
 
-const openEdit = (app: AppDriver) => app.press(/^Send the signed lease/);
+const openEdit = (app: AppDriver) => app.pressButton(/^Send the signed lease/);
 
 export const FORM_STATES: ScreenState[] = [
   {
@@ -47,8 +47,8 @@ export const FORM_STATES: ScreenState[] = [
     name: 'quick-add-repeat',
     open: async app => {
       await createQuickAddOpener(TEXT, 'Repeat and alerts')(app);
-      await app.choose('Weekly');
-      await app.choose('Custom');
+      await app.chooseOption('Weekly');
+      await app.chooseOption('Custom');
     },
   },
   {
@@ -74,16 +74,16 @@ export const FORM_STATES: ScreenState[] = [
     name: 'edit-repeat',
     isLong: true,
     open: async app => {
-      await app.press(/^Take the bins out/);
-      await app.press(/^Repeat, /);
-      await app.press(/^Alert again, /);
+      await app.pressButton(/^Take the bins out/);
+      await app.pressButton(/^Repeat, /);
+      await app.pressButton(/^Alert again, /);
     },
   },
   {
     name: 'edit-done',
     open: async app => {
-      await app.press(/^Done, \d/);
-      await app.press(/, Done · /);
+      await app.pressButton(/^Done, \d/);
+      await app.pressButton(/, Done · /);
     },
   },
   {

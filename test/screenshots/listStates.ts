@@ -50,18 +50,18 @@ export const LIST_STATES: ScreenState[] = [
   {
     name: 'list-varied-text',
     scenario: 'empty',
-    open: app => app.store({}, VARIED_TODOS),
+    open: app => app.storeValues({}, VARIED_TODOS),
   },
   {
     name: 'list-done-expanded',
     isLong: true,
-    open: app => app.press(/^Done, \d/),
+    open: app => app.pressButton(/^Done, \d/),
   },
   {
     name: 'list-all-done',
     scenario: 'empty',
     open: app =>
-      app.store({}, [
+      app.storeValues({}, [
         buildTodo({ status: 'done', doneAt: '2027-03-09T18:00:00.000Z' }),
       ]),
   },
@@ -82,23 +82,23 @@ export const LIST_STATES: ScreenState[] = [
       await app.page.evaluate(
         () => void window.fakePhone.calls.hold('storage.getAllKeys'),
       );
-      await app.restart();
+      await app.restartApp();
     },
   },
   {
     name: 'list-storage-error',
     open: async app => {
       await app.page.evaluate(() => window.simulator.setStorageFailing(true));
-      await app.restart();
+      await app.restartApp();
     },
   },
   {
     name: 'list-newer-version',
-    open: app => app.store({ formatVersion: '2' }),
+    open: app => app.storeValues({ formatVersion: '2' }),
   },
   {
     name: 'list-unreadable-record',
-    open: app => app.store({ 'todo:damaged': '{' }),
+    open: app => app.storeValues({ 'todo:damaged': '{' }),
   },
   {
     name: 'crash',
@@ -115,12 +115,12 @@ export const LIST_STATES: ScreenState[] = [
     name: 'postpone',
     open: app => app.getButton(/^Send the signed lease/).click({ delay: 900 }),
   },
-  { name: 'move-all', open: app => app.press('Move all') },
+  { name: 'move-all', open: app => app.pressButton('Move all') },
   {
     name: 'clear-done',
     open: async app => {
-      await app.press(/^Done, \d/);
-      await app.press('Clear done');
+      await app.pressButton(/^Done, \d/);
+      await app.pressButton('Clear done');
     },
   },
   ...Object.entries({ start: '', results: 'the', 'no-results': 'zebra' }).map(
@@ -128,8 +128,8 @@ export const LIST_STATES: ScreenState[] = [
       name: `search-${name}`,
       hasKeyboard: true,
       open: async (app: AppDriver) => {
-        await app.press('Search');
-        await app.type(query);
+        await app.pressButton('Search');
+        await app.typeText(query);
       },
     }),
   ),

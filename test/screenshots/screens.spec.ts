@@ -40,7 +40,10 @@ async function listSeriousViolations(page) {
 for (const platform of ['ios', 'android'] as const) {
   for (const state of STATES) {
     test(`${platform} ${state.name}`, async ({ page }) => {
-      async function capture(variant, { width, height, keyboardHeight }) {
+      async function captureScreenshot(
+        variant,
+        { width, height, keyboardHeight },
+      ) {
         await page.setViewportSize({ width, height });
         await setKeyboardHeight(page, state.hasKeyboard ? keyboardHeight : 0);
         await page.waitForTimeout(ANIMATION_WAIT_MS);
@@ -70,13 +73,13 @@ for (const platform of ['ios', 'android'] as const) {
           ...(state.isLong ? [TALL] : []),
           MEDIUM,
         ]) {
-          await capture(colorScheme, size);
+          await captureScreenshot(colorScheme, size);
         }
         violations.push(...(await listSeriousViolations(page)));
       }
       await scaleText(page, 2);
-      await capture('large-text', MEDIUM);
-      await capture('large-text', SMALL);
+      await captureScreenshot('large-text', MEDIUM);
+      await captureScreenshot('large-text', SMALL);
 
       expect(violations).toEqual([]);
     });

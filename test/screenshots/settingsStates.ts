@@ -18,7 +18,7 @@ function createSettingsOpener(
     await prepare?.(app);
     await app.openTab('Settings');
     if (rowName) {
-      await app.press(rowName);
+      await app.pressButton(rowName);
     }
   };
 }
@@ -26,7 +26,7 @@ function createSettingsOpener(
 async function pickFile(app: AppDriver, text: string): Promise<void> {
   await createSettingsOpener(/^Import a backup/)(app);
   const chooser = app.page.waitForEvent('filechooser');
-  await app.press('Choose a file');
+  await app.pressButton('Choose a file');
   await (
     await chooser
   ).setFiles({
@@ -36,7 +36,7 @@ async function pickFile(app: AppDriver, text: string): Promise<void> {
   });
 }
 
-async function denyEverything(app: AppDriver): Promise<void> {
+async function denyAllPermissions(app: AppDriver): Promise<void> {
   await app.denyPermission('notifications');
   await app.denyPermission('calendar');
   await app.denyPermission('exactAlarms');
@@ -49,7 +49,7 @@ async function denyEverything(app: AppDriver): Promise<void> {
 }
 
 const chooseMissingCalendar = (app: AppDriver) =>
-  app.store({
+  app.storeValues({
     settings: JSON.stringify({
       ...DEFAULT_SETTINGS,
       isFirstRunComplete: true,
@@ -65,13 +65,13 @@ export const SETTINGS_STATES: ScreenState[] = [
   { name: 'settings', isLong: true, open: createSettingsOpener() },
   {
     name: 'settings-denied',
-    open: createSettingsOpener(undefined, denyEverything),
+    open: createSettingsOpener(undefined, denyAllPermissions),
   },
   ...['Blue', 'Violet', 'Orange', 'Pink'].map(accent => ({
     name: `accent-${accent.toLowerCase()}`,
     open: async (app: AppDriver) => {
       await app.openTab('Settings');
-      await app.choose(accent);
+      await app.chooseOption(accent);
       await app.openTab('List');
     },
   })),
@@ -80,7 +80,7 @@ export const SETTINGS_STATES: ScreenState[] = [
   { name: 'choice-alert-again', open: createSettingsOpener(/^Alert again/) },
   {
     name: 'calendar-access',
-    open: createSettingsOpener(/^Calendar access/, denyEverything),
+    open: createSettingsOpener(/^Calendar access/, denyAllPermissions),
   },
   { name: 'calendar-picker', open: createSettingsOpener(/^Calendar, /) },
   {
@@ -90,7 +90,7 @@ export const SETTINGS_STATES: ScreenState[] = [
   },
   {
     name: 'calendar-picker-denied',
-    open: createSettingsOpener(/^Calendar, /, denyEverything),
+    open: createSettingsOpener(/^Calendar, /, denyAllPermissions),
   },
   {
     name: 'calendar-picker-missing',
@@ -103,7 +103,7 @@ export const SETTINGS_STATES: ScreenState[] = [
   { name: 'reminder-check', open: createSettingsOpener(/^Reminder check/) },
   {
     name: 'reminder-check-problems',
-    open: createSettingsOpener(/^Reminder check/, denyEverything),
+    open: createSettingsOpener(/^Reminder check/, denyAllPermissions),
   },
   { name: 'delete-all', open: createSettingsOpener(/^Delete all data/) },
   { name: 'import', open: createSettingsOpener(/^Import a backup/) },
@@ -119,14 +119,14 @@ export const SETTINGS_STATES: ScreenState[] = [
       await app.page.evaluate(
         () => void window.fakePhone.calls.hold('storage.setMany'),
       );
-      await app.press('Import');
+      await app.pressButton('Import');
     },
   },
   {
     name: 'import-finished',
     open: async app => {
       await pickFile(app, BACKUP_TEXT);
-      await app.press('Import');
+      await app.pressButton('Import');
     },
   },
 ];

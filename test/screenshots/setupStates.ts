@@ -9,7 +9,9 @@ export const SETUP_STATES: ScreenState[] = [
     isLong: true,
     open: async app => {
       await app.openTab('Setup');
-      await app.press(new RegExp(`^${getGuide(guideId, app.platform).title},`));
+      await app.pressButton(
+        new RegExp(`^${getGuide(guideId, app.platform).title},`),
+      );
     },
   })),
 ];

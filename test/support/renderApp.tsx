@@ -38,7 +38,7 @@ async function runTimers(durationMs: number): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-/** Runs `action`, then the promises and short timers that follow. The phone's clock stands still. */
+/** Runs `action`, then the promises and short timers that follow. The phone's clock does not advance. */
 export async function performAction(action: () => unknown): Promise<void> {
   await act(async () => {
     action();

@@ -2,7 +2,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { FORM_PRESETS, PRESET_LABELS } from '../../domain/dueTimes';
-import { MINUTE_MS } from '../../domain/durations';
+import { floorToMinute } from '../../domain/durations';
 import {
   formatDate,
   formatDayAndTime,
@@ -19,8 +19,8 @@ import { useTime } from '../../hooks/useTime';
 import type { TodoForm } from '../../hooks/useTodoForm';
 import { useTheme } from '../../theme/ThemeContext';
 import { formatCount } from '../../utils/formatCount';
-import { Notice } from '../Banner';
 import { Chip, ChipRow } from '../Chip';
+import { Notice } from '../Notice';
 import { LinkRow } from '../Row';
 import { styles } from './DueTimeField.styles';
 
@@ -32,6 +32,7 @@ interface DueTimeFieldProps {
   /** A done to-do needs no warning about its time. */
   isDone?: boolean;
   accessory?: ReactNode;
+  onTimeChosen?: () => void;
 }
 
 /** "Today" and "Tomorrow" get their weekday here. Any other date already names it. */
@@ -56,6 +57,7 @@ export function DueTimeField({
   details = [],
   isDone,
   accessory,
+  onTimeChosen,
 }: DueTimeFieldProps) {
   const time = useTime();
   const { colors, isDark } = useTheme();
@@ -72,8 +74,8 @@ export function DueTimeField({
   }
 
   function handlePickerChange(wallTimeMs: number): void {
-    const wholeMinuteMs = Math.floor(wallTimeMs / MINUTE_MS) * MINUTE_MS;
-    form.chooseTime(toEpochMs(wholeMinuteMs, time.zone));
+    form.chooseTime(toEpochMs(floorToMinute(wallTimeMs), time.zone));
+    onTimeChosen?.();
   }
 
   return (
@@ -112,7 +114,10 @@ export function DueTimeField({
             key={preset}
             label={PRESET_LABELS[preset]}
             isSelected={preset === form.selectedPreset}
-            onPress={() => form.choosePreset(preset)}
+            onPress={() => {
+              form.choosePreset(preset);
+              onTimeChosen?.();
+            }}
           />
         ))}
       </ChipRow>

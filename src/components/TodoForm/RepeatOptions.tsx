@@ -11,6 +11,7 @@ import {
   REPEAT_UNITS,
   type RepeatRule,
 } from '../../domain/repeat';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTime } from '../../hooks/useTime';
 import { AppText } from '../AppText';
 import { Chip, ChipRow } from '../Chip';
@@ -35,6 +36,9 @@ interface RuleEditorProps {
 function IntervalEditor({ rule, onChange }: RuleEditorProps) {
   const styles = useStyles();
   const { interval } = rule;
+  const intervalLabel =
+    interval === 1 ? `Every ${rule.unit}` : formatRepeatShort(rule);
+  useAnnouncement(intervalLabel);
   return (
     <>
       <View style={styles.stepper}>
@@ -44,8 +48,8 @@ function IntervalEditor({ rule, onChange }: RuleEditorProps) {
           isDisabled={interval <= 1}
           onPress={() => onChange({ ...rule, interval: interval - 1 })}
         />
-        <AppText aria-live="polite" variant="row" style={styles.interval}>
-          {interval === 1 ? `Every ${rule.unit}` : formatRepeatShort(rule)}
+        <AppText variant="row" style={styles.interval}>
+          {intervalLabel}
         </AppText>
         <IconButton
           icon={Plus}

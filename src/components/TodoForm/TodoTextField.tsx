@@ -1,11 +1,17 @@
 import { useEffect, useRef, useState, type ComponentRef } from 'react';
-import { Keyboard, TextInput, View } from 'react-native';
+import {
+  Keyboard,
+  useWindowDimensions,
+  View,
+  type TextInput,
+} from 'react-native';
 import { getTextLength, MAX_TEXT_LENGTH } from '../../domain/todoText';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { usePhone } from '../../hooks/usePhone';
 import { useTheme } from '../../theme/ThemeContext';
-import { MAX_FONT_SCALE } from '../../theme/typography';
 import { formatCount } from '../../utils/formatCount';
 import { AppText } from '../AppText';
+import { AppTextInput } from '../AppTextInput';
 import { useStyles } from './TodoTextField.styles';
 
 const COUNTER_THRESHOLD = 450;
@@ -22,10 +28,10 @@ interface TodoTextFieldProps {
 function LengthCounter({ length }: { length: number }) {
   const styles = useStyles();
   const excessCount = length - MAX_TEXT_LENGTH;
+  useAnnouncement(excessCount > 0 ? 'The text is too long' : null);
   const count = `${length}/${MAX_TEXT_LENGTH}`;
   return (
     <AppText
-      aria-live="polite"
       variant="metadata"
       color={excessCount > 0 ? 'danger' : 'textMuted'}
       style={styles.counter}
@@ -37,6 +43,17 @@ function LengthCounter({ length }: { length: number }) {
   );
 }
 
+/** React Native writes `defaultValue` back into the input when its text style changes, so it must be current then. */
+function useDefaultText(text: string): string {
+  const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const [snapshot, setSnapshot] = useState({ colors, fontScale, text });
+  if (snapshot.colors !== colors || snapshot.fontScale !== fontScale) {
+    setSnapshot({ colors, fontScale, text });
+  }
+  return snapshot.text;
+}
+
 /** The input has no `value` or `maxLength`, because both break IME composition on iOS. */
 export function TodoTextField({
   text,
@@ -45,10 +62,9 @@ export function TodoTextField({
   maxHeight,
 }: TodoTextFieldProps) {
   const styles = useStyles();
-  const { colors, isDark } = useTheme();
   const { device } = usePhone();
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
-  const [initialText] = useState(text);
+  const defaultText = useDefaultText(text);
   const length = getTextLength(text);
 
   // Android drops a keyboard request that comes before the window has focus.
@@ -66,19 +82,14 @@ export function TodoTextField({
 
   return (
     <View>
-      <TextInput
+      <AppTextInput
         ref={inputRef}
         aria-label="To-do text"
         placeholder="What do you need to do?"
-        placeholderTextColor={colors.textMuted}
-        defaultValue={initialText}
+        defaultValue={defaultText}
         onChangeText={onChangeText}
         autoFocus={shouldFocus}
         multiline
-        cursorColor={colors.accentStrong}
-        selectionColor={colors.accent}
-        keyboardAppearance={isDark ? 'dark' : 'light'}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={[styles.input, { maxHeight }]}
       />
       {length >= COUNTER_THRESHOLD && <LengthCounter length={length} />}

@@ -22,7 +22,7 @@ const THRESHOLD_DISTANCE = 104;
 const EXIT_DISTANCE = 600;
 
 interface SwipeableRowProps {
-  /** The row's horizontal offset. The owner resets it after a swipe. */
+  /** The row's horizontal offset. The parent component resets it after a swipe. */
   offset: SharedValue<number>;
   rightSwipe: { icon: LucideIcon; label: string };
   onSwipeRight: () => void;

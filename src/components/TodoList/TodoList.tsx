@@ -1,6 +1,6 @@
-import { useNavigation, type NavigationProp } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
-import { useCallback, useMemo, type ReactElement } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useMemo, useRef, type ReactElement } from 'react';
+import { FlatList } from 'react-native';
 import { formatDueTime, formatRelativeTime } from '../../domain/formatTime';
 import type { TimeContext } from '../../domain/localTime';
 import {
@@ -10,21 +10,16 @@ import {
 } from '../../domain/sections';
 import type { Todo } from '../../domain/todo';
 import type { TodoLists } from '../../domain/todoLists';
-import { usePhone } from '../../hooks/usePhone';
 import { useTime } from '../../hooks/useTime';
 import { SectionHeading, type SectionControls } from './SectionHeading';
 import { TodoRow } from './TodoRow';
 
 type ListItem = Section | Todo;
 
-/** The screens that a row opens. */
-export type RowRoutes = {
-  Edit: { todoId: string };
-  /** A null `todoId` moves every overdue to-do. */
-  Postpone: { todoId: string | null };
-};
-
 interface TodoListProps {
+  /** Must be stable, or every row renders again. */
+  onEdit: (todoId: string) => void;
+  onPostpone: (todoId: string) => void;
   lists: TodoLists;
   header?: ReactElement;
   controls?: Partial<Record<SectionName, SectionControls>>;
@@ -34,10 +29,9 @@ interface TodoListProps {
 const isSection = (item: ListItem): item is Section => 'todos' in item;
 const getItemKey = (item: ListItem) =>
   isSection(item) ? `section:${item.name}` : item.id;
-const getItemType = (item: ListItem) => (isSection(item) ? 'heading' : 'todo');
 
-// Otherwise a to-do added at the top would appear above the visible area.
-const POSITION_OPTIONS = { disabled: true };
+/** The number of screens of rows that stay mounted. */
+const WINDOW_SIZE = 4;
 
 function formatRowTime(todo: Todo, time: TimeContext): string {
   if (todo.doneAt !== null) {
@@ -49,16 +43,18 @@ function formatRowTime(todo: Todo, time: TimeContext): string {
     .join(' · ');
 }
 
-/** The virtualized sections of the List tab and of Search. */
+/** The sections of the List tab and of Search. Not a FlashList: version 2.3 can throw when its data shrinks. */
 export function TodoList({
   lists,
   header,
   controls,
   bottomPadding,
+  onEdit,
+  onPostpone,
 }: TodoListProps) {
-  const navigation = useNavigation<NavigationProp<RowRoutes>>();
-  const { device } = usePhone();
   const time = useTime();
+  const listRef = useRef<FlatList<ListItem>>(null);
+  useScrollToTop(listRef);
   const isDoneCollapsed = controls?.done?.collapse?.isCollapsed;
 
   const items = useMemo(
@@ -72,18 +68,6 @@ export function TodoList({
         [],
       ),
     [lists, time, isDoneCollapsed],
-  );
-
-  const openEdit = useCallback(
-    (todoId: string) => navigation.navigate('Edit', { todoId }),
-    [navigation],
-  );
-  const openPostpone = useCallback(
-    (todoId: string) => {
-      device.playHaptic('selection');
-      navigation.navigate('Postpone', { todoId });
-    },
-    [device, navigation],
   );
 
   function renderItem({ item }: { item: ListItem }) {
@@ -100,20 +84,21 @@ export function TodoList({
         isOverdue={
           item.status === 'open' && Date.parse(item.dueAt) < time.nowMs
         }
-        onEdit={openEdit}
-        onPostpone={openPostpone}
+        onEdit={onEdit}
+        onPostpone={onPostpone}
       />
     );
   }
 
   return (
-    <FlashList
+    <FlatList
+      ref={listRef}
       data={items}
       renderItem={renderItem}
       keyExtractor={getItemKey}
-      getItemType={getItemType}
       ListHeaderComponent={header}
-      maintainVisibleContentPosition={POSITION_OPTIONS}
+      windowSize={WINDOW_SIZE}
+      removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={{ paddingBottom: bottomPadding }}

@@ -1,5 +1,4 @@
-import { useRecyclingState } from '@shopify/flash-list';
-import { useLayoutEffect } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { AppState, type LayoutChangeEvent } from 'react-native';
 import {
   useAnimatedStyle,
@@ -14,14 +13,15 @@ import { ANIMATION_MS } from '../../theme/metrics';
 export type ExitCause = 'toggle' | 'delete';
 
 /** Lets the check fill and the row collapse before a change removes it from its section. */
-export function useRowExit(todo: Todo) {
+export function useRowExit({ status, dueAt }: Todo) {
   const isMotionReduced = useReducedMotion();
-  // The list reuses a row for another to-do, and a repeat stays listed once done.
-  const [exitCause, setExitCause] = useRecyclingState<ExitCause | null>(null, [
-    todo.id,
-    todo.dueAt,
-    todo.status,
-  ]);
+  // A row that moves to another section keeps its state, so the exit names the position that it leaves.
+  const position = `${status} ${dueAt}`;
+  const [exit, setExit] = useState<{
+    cause: ExitCause;
+    position: string;
+  } | null>(null);
+  const exitCause = exit?.position === position ? exit.cause : null;
   const swipeOffset = useSharedValue(0);
   const collapseProgress = useSharedValue(0);
   const height = useSharedValue(0);
@@ -42,14 +42,14 @@ export function useRowExit(todo: Todo) {
     if (exitCause !== null) {
       return;
     }
-    setExitCause(cause);
+    setExit({ cause, position });
     const { short } = ANIMATION_MS;
     collapseProgress.set(withDelay(short, withTiming(1, { duration: short })));
     const finishExit = () => {
       clearTimeout(timer);
       subscription.remove();
       // The reset brings the row back if the change failed.
-      void applyChange().then(() => setExitCause(null));
+      void applyChange().then(() => setExit(null));
     };
     const timer = setTimeout(finishExit, isMotionReduced ? 0 : 2 * short);
     // Android pauses timers in the background, and the reminder would still ring.

@@ -50,7 +50,7 @@ export function getNextWord(text: string, span: TextSpan): string {
 
 export function precedesNoun(text: string, span: TextSpan): boolean {
   const word = getNextWord(text, span);
-  // A verb needs an object: "Friday call Sam" is a task, "Friday call" a thing.
+  // A verb needs an object: "Friday call Sam" is a task, "Friday call" a noun phrase.
   const isVerb =
     TASK_VERBS.has(word) && /^ +\w+ +\w/.test(text.slice(span.endIndex));
   return word !== '' && !isVerb && !FUNCTION_WORDS.has(word);

@@ -56,7 +56,7 @@ function CalendarChoices({ calendars }: { calendars: Calendar[] }) {
   const otherCalendars = calendars.filter(
     calendar => calendar !== appCalendar || (isChosen && calendar === target),
   );
-  const choose = (calendar: Calendar | null) => {
+  const selectCalendar = (calendar: Calendar | null) => {
     dispatch(chooseCalendar(calendar)).catch(showSettingError);
   };
 
@@ -89,7 +89,7 @@ function CalendarChoices({ calendars }: { calendars: Calendar[] }) {
             appCalendar ? formatAccount(appCalendar) : LOCAL_ACCOUNT_LABEL
           }
           isSelected={!isChosen}
-          onPress={() => choose(null)}
+          onPress={() => selectCalendar(null)}
         />
       </Group>
       <Group
@@ -103,7 +103,7 @@ function CalendarChoices({ calendars }: { calendars: Calendar[] }) {
             title={calendar.title}
             subtitle={formatAccount(calendar)}
             isSelected={isChosen && calendar === target}
-            onPress={() => choose(calendar)}
+            onPress={() => selectCalendar(calendar)}
           />
         ))}
         {otherCalendars.length === 0 && (

@@ -1,6 +1,4 @@
-import Trash from 'lucide-react-native/icons/trash';
-import { Button } from '../../components/Button';
-import { Dialog } from '../../components/Dialog';
+import { DeletionDialog } from '../../components/DeletionDialog';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useAppSelector } from '../../hooks/useStore';
 import { useTodoActions } from '../../hooks/useTodoActions';
@@ -12,19 +10,12 @@ export function ClearDoneScreen() {
   const { clearDoneTodos } = useTodoActions();
   const { close, closeAndRun } = useCloseScreen();
   return (
-    <Dialog
-      icon={Trash}
-      tone="danger"
+    <DeletionDialog
       title={`Clear ${formatCount(doneCount, 'done to-do')}?`}
       message="Their calendar events are removed too. Open to-dos stay."
-      onDismiss={close}
-    >
-      <Button
-        label="Clear"
-        variant="danger"
-        onPress={() => closeAndRun(() => clearDoneTodos())}
-      />
-      <Button label="Cancel" variant="tinted" onPress={close} />
-    </Dialog>
+      confirmLabel="Clear"
+      onConfirm={() => closeAndRun(clearDoneTodos)}
+      onCancel={close}
+    />
   );
 }

@@ -1,7 +1,5 @@
-import Trash from 'lucide-react-native/icons/trash';
-import { Button } from '../../components/Button';
-import { Dialog } from '../../components/Dialog';
-import { createErrorToastHandler, showToast } from '../../hooks/toast';
+import { DeletionDialog } from '../../components/DeletionDialog';
+import { createErrorToastHandler, showToast } from '../../components/toast';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useAppDispatch } from '../../hooks/useStore';
 import { deleteAllData } from '../../store/settingsThunks';
@@ -35,19 +33,12 @@ export function DeleteAllScreen() {
   }
 
   return (
-    <Dialog
-      icon={Trash}
-      tone="danger"
+    <DeletionDialog
       title="Delete all data?"
       message="This removes every to-do, with its reminders and calendar events. It can't be undone."
-      onDismiss={close}
-    >
-      <Button
-        label="Delete everything"
-        variant="danger"
-        onPress={() => closeAndRun(deleteAll)}
-      />
-      <Button label="Cancel" variant="tinted" onPress={close} />
-    </Dialog>
+      confirmLabel="Delete everything"
+      onConfirm={() => closeAndRun(deleteAll)}
+      onCancel={close}
+    />
   );
 }

@@ -12,10 +12,8 @@ import { LinkRow } from '../../components/Row';
 import { ScrollScreen } from '../../components/Screen';
 import { CalendarField } from '../../components/TodoForm/CalendarField';
 import { DueTimeField } from '../../components/TodoForm/DueTimeField';
-import {
-  DiscardDialog,
-  SaveFailureNotice,
-} from '../../components/TodoForm/FormMessages';
+import { DiscardDialog } from '../../components/TodoForm/DiscardDialog';
+import { SaveFailureNotice } from '../../components/TodoForm/SaveFailureNotice';
 import { RealertOptions } from '../../components/TodoForm/RealertOptions';
 import { RepeatOptions } from '../../components/TodoForm/RepeatOptions';
 import { TodoTextField } from '../../components/TodoForm/TodoTextField';
@@ -67,7 +65,11 @@ export function EditForm({ todo, header }: { todo: Todo; header: ReactNode }) {
   return (
     <>
       <KeyboardAvoider>
-        <View aria-hidden={exit.isConfirming} style={styles.container}>
+        <View
+          aria-hidden={exit.isConfirming}
+          collapsable={false}
+          style={styles.container}
+        >
           <ScrollScreen header={header} footer={footer}>
             <Group>
               <View style={styles.textField}>

@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
+import { shallowEqual } from 'react-redux';
 import { isTodo, type Todo } from '../../domain/todo';
 import { getTodoFields } from '../../domain/todoChanges';
-import { hideToast, showToast } from '../../hooks/toast';
+import { hideToast, showToast } from '../../components/toast';
 import { useFormExit } from '../../hooks/useFormExit';
 import { useSavedMessage } from '../../hooks/useSavedMessage';
 import { useAppDispatch } from '../../hooks/useStore';
@@ -17,7 +18,11 @@ export function useEditForm(todo: Todo) {
   const form = useTodoForm();
   // Untouched fields follow the stored to-do, which a notification can change.
   const fields = { ...getTodoFields(todo), ...form.changes };
-  const exit = useFormExit(form, fields.text.trim() !== todo.text);
+  const hasChanges = !shallowEqual(
+    { ...fields, text: fields.text.trim() },
+    getTodoFields(todo),
+  );
+  const exit = useFormExit(form, hasChanges);
 
   useEffect(() => {
     // An earlier toast would cover the buttons.
@@ -30,7 +35,12 @@ export function useEditForm(todo: Todo) {
     if (Object.keys(form.changes).length === 0) {
       return undefined;
     }
-    const [change] = await dispatch(editTodo(todo.id, form.changes));
+    const [change] = await dispatch(
+      editTodo(todo.id, {
+        ...form.changes,
+        isPostponement: form.selectedPreset !== null,
+      }),
+    );
     return isTodo(change?.after) ? change.after : undefined;
   }
 

@@ -1,10 +1,7 @@
 import { useState } from 'react';
-import { Row } from '../../components/Row';
-import { Switch } from '../../components/Switch';
-import { createErrorToastHandler } from '../../hooks/toast';
+import { SwitchRow } from '../../components/Row';
+import { createErrorToastHandler } from '../../components/toast';
 import type { ShortcutInstaller } from '../../services/ShortcutInstaller';
-
-const LABEL = 'Add to-do icon';
 
 export function QuickAddIconSwitch({
   shortcutInstaller,
@@ -23,8 +20,11 @@ export function QuickAddIconSwitch({
   }
 
   return (
-    <Row title={LABEL} subtitle="Shown with your apps">
-      <Switch label={LABEL} isOn={isEnabled} onChange={changeIcon} />
-    </Row>
+    <SwitchRow
+      title="Add to-do icon"
+      subtitle="Shown with your apps"
+      isOn={isEnabled}
+      onChange={changeIcon}
+    />
   );
 }

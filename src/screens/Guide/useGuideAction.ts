@@ -1,5 +1,5 @@
 import type { GuideAction } from '../../guides/Guide';
-import { createErrorToastHandler, showToast } from '../../hooks/toast';
+import { createErrorToastHandler, showToast } from '../../components/toast';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { usePhone } from '../../hooks/usePhone';
 import { useRootNavigation } from '../../navigation/useRootNavigation';

@@ -38,16 +38,20 @@ function ImportSummaryView({
         footnote="Nothing on this phone is deleted."
       >
         <Row icon={Plus} title={formatCount(summary.newCount, 'new to-do')} />
-        <Row
-          icon={RotateCcw}
-          title={`${formatCount(summary.updatedCount, 'to-do')} updated`}
-          subtitle="The backup's copy is newer."
-        />
-        <Row
-          icon={Check}
-          title={`${formatCount(summary.unchangedCount, 'to-do')} already here`}
-          subtitle="This phone's copy stays."
-        />
+        {summary.updatedCount > 0 && (
+          <Row
+            icon={RotateCcw}
+            title={`${formatCount(summary.updatedCount, 'to-do')} updated`}
+            subtitle="The backup's copy is newer."
+          />
+        )}
+        {summary.unchangedCount > 0 && (
+          <Row
+            icon={Check}
+            title={`${formatCount(summary.unchangedCount, 'to-do')} already here`}
+            subtitle="This phone's copy stays."
+          />
+        )}
         <Row
           icon={Settings}
           title="Settings"

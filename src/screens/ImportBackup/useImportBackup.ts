@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import type { Backup, ImportSummary } from '../../domain/backup';
-import { createErrorToastHandler } from '../../hooks/toast';
+import { createErrorToastHandler } from '../../components/toast';
 import { useAppDispatch } from '../../hooks/useStore';
 import {
   importBackup,

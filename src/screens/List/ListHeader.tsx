@@ -17,20 +17,17 @@ import { selectTodoLists } from '../../store/selectors';
 import { useStyles } from './ListHeader.styles';
 import { ProgressRing } from './ProgressRing';
 
-function describeNext(
-  { nextTodo, overdueCount }: DaySummary,
-  time: TimeContext,
-) {
-  if (!nextTodo) {
+function describeNext({ next, overdueCount }: DaySummary, time: TimeContext) {
+  if (!next) {
     return {
       label: overdueCount > 0 ? `${overdueCount} overdue` : 'Next',
       text: 'Nothing coming up',
     };
   }
-  const dueAtMs = Date.parse(nextTodo.dueAt);
+  const { todo, dueAtMs } = next;
   return {
     label: `Next · ${formatRelativeTime(dueAtMs, time.nowMs) ?? formatDueTime(dueAtMs, time)}`,
-    text: nextTodo.text,
+    text: todo.text,
   };
 }
 

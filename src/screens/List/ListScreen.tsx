@@ -14,17 +14,21 @@ import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useAppSelector } from '../../hooks/useStore';
 import { IN_APP_LAUNCH } from '../../navigation/routes';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
+import { useRowNavigation } from '../../navigation/useRowNavigation';
 import {
   selectLoadStatus,
   selectTodoCount,
   selectTodoLists,
 } from '../../store/selectors';
-import { SPACING, TAB_BAR_CLEARANCE } from '../../theme/metrics';
+import { TAB_BAR_CLEARANCE } from '../../theme/metrics';
 import { ListBanners } from './ListBanners';
 import { ListHeader } from './ListHeader';
 import { useStyles } from './ListScreen.styles';
 
 const PLACEHOLDER_OPACITIES = [0.9, 0.6, 0.4, 0.2];
+
+/** Lets the last row scroll clear of a toast. */
+const TOAST_CLEARANCE = 64;
 
 function LoadingRows() {
   const styles = useStyles();
@@ -64,6 +68,7 @@ function PopulatedList() {
   const styles = useStyles();
   const navigation = useRootNavigation();
   const insets = useSafeAreaInsets();
+  const rowNavigation = useRowNavigation();
   const lists = useAppSelector(selectTodoLists);
   const [isDoneCollapsed, setIsDoneCollapsed] = useState(true);
 
@@ -86,9 +91,10 @@ function PopulatedList() {
   return (
     <Screen>
       <TodoList
+        {...rowNavigation}
         lists={lists}
         header={header}
-        bottomPadding={insets.bottom + TAB_BAR_CLEARANCE + SPACING.md}
+        bottomPadding={insets.bottom + TAB_BAR_CLEARANCE + TOAST_CLEARANCE}
         controls={{
           overdue: {
             action: {

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import Sunset from 'lucide-react-native/icons/sunset';
@@ -34,7 +35,10 @@ const PRESET_ICONS: Record<Preset, LucideIcon> = {
   tomorrow: Sunrise,
 };
 
-export function PostponeScreen({ route }: RootScreenProps<'Postpone'>) {
+export function PostponeScreen({
+  navigation,
+  route,
+}: RootScreenProps<'Postpone'>) {
   const { todoId } = route.params;
   const time = useTime();
   const { postponeTodos } = useTodoActions();
@@ -74,6 +78,15 @@ export function PostponeScreen({ route }: RootScreenProps<'Postpone'>) {
             onPress={() => closeAndRun(() => postponeTodos(todoId, preset))}
           />
         ))}
+        {todoId !== null && (
+          <LinkRow
+            icon={Calendar}
+            title="Another time"
+            onPress={() =>
+              closeAndRun(() => navigation.navigate('Edit', { todoId }))
+            }
+          />
+        )}
       </RowList>
     </Sheet>
   );

@@ -8,10 +8,8 @@ import { KeyboardAvoider } from '../../components/KeyboardAvoider';
 import { Sheet } from '../../components/Sheet';
 import { CalendarField } from '../../components/TodoForm/CalendarField';
 import { DueTimeField } from '../../components/TodoForm/DueTimeField';
-import {
-  DiscardDialog,
-  SaveFailureNotice,
-} from '../../components/TodoForm/FormMessages';
+import { DiscardDialog } from '../../components/TodoForm/DiscardDialog';
+import { SaveFailureNotice } from '../../components/TodoForm/SaveFailureNotice';
 import { RealertOptions } from '../../components/TodoForm/RealertOptions';
 import { RepeatOptions } from '../../components/TodoForm/RepeatOptions';
 import { TodoTextField } from '../../components/TodoForm/TodoTextField';
@@ -36,6 +34,7 @@ export function QuickAddScreen({ route }: RootScreenProps<'QuickAdd'>) {
     phrase,
     fields,
     dismissPhrase,
+    keepTypedRepeat,
     save,
   } = useQuickAdd(route.params);
   const { dueAtMs, repeatRule, realertIntervalMinutes } = fields;
@@ -78,7 +77,11 @@ export function QuickAddScreen({ route }: RootScreenProps<'QuickAdd'>) {
   return (
     <>
       <KeyboardAvoider>
-        <View aria-hidden={exit.isConfirming} style={styles.container}>
+        <View
+          aria-hidden={exit.isConfirming}
+          collapsable={false}
+          style={styles.container}
+        >
           <Sheet
             title="Quick Add"
             isTitleHidden
@@ -103,6 +106,7 @@ export function QuickAddScreen({ route }: RootScreenProps<'QuickAdd'>) {
                 realertIntervalMinutes !== null && 'Alerts until done',
               ]}
               accessory={optionsButton}
+              onTimeChosen={keepTypedRepeat}
             />
             {areOptionsOpen && (
               <View style={styles.options}>

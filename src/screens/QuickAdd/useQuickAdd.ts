@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { getDefaultDueAtMs } from '../../domain/dueTimes';
 import type { ShortcutLaunch } from '../../domain/launch';
 import { isTodo } from '../../domain/todo';
-import { showToast } from '../../hooks/toast';
+import { showToast } from '../../components/toast';
 import { useFormExit } from '../../hooks/useFormExit';
 import { usePhone } from '../../hooks/usePhone';
 import { useSavedMessage } from '../../hooks/useSavedMessage';
@@ -83,8 +83,16 @@ export function useQuickAdd(launch: ShortcutLaunch) {
     return () => finish();
   }, [dispatch]);
 
+  // A chosen time replaces the typed time, but not the typed repeat.
+  function keepTypedRepeat(): void {
+    if (phrase?.repeatRule && form.changes.repeatRule === undefined) {
+      form.changeFields({ repeatRule: phrase.repeatRule });
+    }
+  }
+
   return {
     form,
+    keepTypedRepeat,
     exit,
     text,
     textFieldKey,

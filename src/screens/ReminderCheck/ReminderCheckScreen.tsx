@@ -15,7 +15,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { StatusRow } from '../../components/StatusRow';
 import { formatDayAndTime } from '../../domain/formatTime';
 import { MAX_PENDING_COUNT } from '../../domain/reminderPlan';
-import { createErrorToastHandler, showToast } from '../../hooks/toast';
+import { createErrorToastHandler, showToast } from '../../components/toast';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { usePhone } from '../../hooks/usePhone';

@@ -2,8 +2,9 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, useDeferredValue, useMemo, useState } from 'react';
-import { ScrollView, TextInput, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppTextInput } from '../../components/AppTextInput';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { IconTile } from '../../components/IconTile';
@@ -16,10 +17,9 @@ import { createSearchIndex, searchTodos } from '../../domain/search';
 import type { TodoLists } from '../../domain/todoLists';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useAppSelector } from '../../hooks/useStore';
+import { useRowNavigation } from '../../navigation/useRowNavigation';
 import { selectTodoLists } from '../../store/selectors';
 import { SPACING } from '../../theme/metrics';
-import { useTheme } from '../../theme/ThemeContext';
-import { MAX_FONT_SCALE } from '../../theme/typography';
 import { useStyles } from './SearchScreen.styles';
 
 function useSearchResults(query: string): TodoLists {
@@ -38,11 +38,16 @@ function useSearchResults(query: string): TodoLists {
 function SearchResultsView({ query }: { query: string }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const rowNavigation = useRowNavigation();
   const results = useSearchResults(query);
 
   if (results.open.length + results.done.length > 0) {
     return (
-      <TodoList lists={results} bottomPadding={insets.bottom + SPACING.md} />
+      <TodoList
+        {...rowNavigation}
+        lists={results}
+        bottomPadding={insets.bottom + SPACING.md}
+      />
     );
   }
   return (
@@ -69,7 +74,6 @@ const SearchResults = memo(SearchResultsView);
 export function SearchScreen() {
   const { close } = useCloseScreen();
   const styles = useStyles();
-  const { colors, isDark } = useTheme();
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query.trim());
 
@@ -81,21 +85,16 @@ export function SearchScreen() {
             <IconButton icon={ChevronLeft} label="Back" onPress={close} />
             <View style={styles.field}>
               <Icon icon={Search} color="textMuted" size={18} />
-              <TextInput
+              <AppTextInput
                 role="searchbox"
                 aria-label="Search to-dos"
                 placeholder="Search"
-                placeholderTextColor={colors.textMuted}
                 onChangeText={setQuery}
                 autoFocus
                 autoCorrect={false}
                 autoCapitalize="none"
                 clearButtonMode="while-editing"
                 enterKeyHint="search"
-                cursorColor={colors.accentStrong}
-                selectionColor={colors.accent}
-                keyboardAppearance={isDark ? 'dark' : 'light'}
-                maxFontSizeMultiplier={MAX_FONT_SCALE}
                 style={styles.input}
               />
             </View>

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { Group } from '../../components/Group';
 import { LinkRow } from '../../components/Row';
 import { formatDayAndTime } from '../../domain/formatTime';
-import { createErrorToastHandler, showToast } from '../../hooks/toast';
+import { createErrorToastHandler, showToast } from '../../components/toast';
 import { useSettings } from '../../hooks/useSettings';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { useTime } from '../../hooks/useTime';

@@ -77,7 +77,10 @@ export function createCommandControls(system: FakeSystem) {
 
     tapNotificationBody(reminderId: string): void {
       const { todoId } = dismissNotification(reminderId);
-      requestLaunch(system, { url: getTodoUrl(todoId), source: 'widget' });
+      requestLaunch(system, {
+        url: getTodoUrl(todoId),
+        source: 'widget',
+      });
     },
 
     /** Blank `text` opens Quick Add, and the reply is empty. */

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import type { Simulation } from '../createSimulation';
 import { defineStep, indexArbitrary, pickItem } from './defineStep';
 
-function rememberCommand(simulation: Simulation, startsProcess: boolean): void {
+function recordCommand(simulation: Simulation, startsProcess: boolean): void {
   const { lastCommand } = simulation.phone.state;
   if (lastCommand) {
     simulation.queuedCommandIds.add(lastCommand.commandId);
@@ -27,7 +27,7 @@ export const commandSteps = [
       const reminder = pickItem(phone.state.deliveredReminders, index);
       if (reminder) {
         void phone.tapNotificationAction(reminder.id, action);
-        rememberCommand(simulation, startsProcess);
+        recordCommand(simulation, startsProcess);
       }
     },
   ),
@@ -37,7 +37,7 @@ export const commandSteps = [
     { startsProcess: fc.boolean() },
     (simulation, { startsProcess }) => {
       void simulation.phone.speakVoiceRequest('Water the plants');
-      rememberCommand(simulation, startsProcess);
+      recordCommand(simulation, startsProcess);
     },
   ),
   defineStep('repeatLastCommand', 3, {}, ({ phone }) => {

@@ -21,34 +21,42 @@ function getLaunchScreen(url) {
 }
 
 describe.each(['Debug', 'Release'])('%s', configurationName => {
-  const expand = (targetName, text) =>
+  const expandTargetSettings = (targetName, text) =>
     expandSettings(text, targetName, configurationName);
-  const appBundleId = expand('Jotbell', '$(PRODUCT_BUNDLE_IDENTIFIER)');
+  const appBundleId = expandTargetSettings(
+    'Jotbell',
+    '$(PRODUCT_BUNDLE_IDENTIFIER)',
+  );
 
   test("the extension's bundle id extends the app's", () => {
-    expect(expand('JotbellWidgets', '$(PRODUCT_BUNDLE_IDENTIFIER)')).toBe(
-      `${appBundleId}.widgets`,
-    );
+    expect(
+      expandTargetSettings('JotbellWidgets', '$(PRODUCT_BUNDLE_IDENTIFIER)'),
+    ).toBe(`${appBundleId}.widgets`);
   });
 
   test('only the extension defines WIDGET_EXTENSION', () => {
     const definingTargets = TARGET_NAMES.filter(targetName =>
-      expand(targetName, '$(SWIFT_ACTIVE_COMPILATION_CONDITIONS)').includes(
-        'WIDGET_EXTENSION',
-      ),
+      expandTargetSettings(
+        targetName,
+        '$(SWIFT_ACTIVE_COMPILATION_CONDITIONS)',
+      ).includes('WIDGET_EXTENSION'),
     );
 
     expect(definingTargets).toEqual(['JotbellWidgets']);
   });
 
   describe.each(TARGET_NAMES)('%s', targetName => {
-    const info = readPlist(expand(targetName, '$(INFOPLIST_FILE)'));
+    const info = readPlist(
+      expandTargetSettings(targetName, '$(INFOPLIST_FILE)'),
+    );
     const entitlements = readPlist(
-      expand(targetName, '$(CODE_SIGN_ENTITLEMENTS)'),
+      expandTargetSettings(targetName, '$(CODE_SIGN_ENTITLEMENTS)'),
     );
 
     test('has the version in package.json', () => {
-      expect(expand(targetName, info.CFBundleShortVersionString)).toBe(version);
+      expect(
+        expandTargetSettings(targetName, info.CFBundleShortVersionString),
+      ).toBe(version);
     });
 
     test("has the Podfile's deployment target", () => {
@@ -57,17 +65,19 @@ describe.each(['Debug', 'Release'])('%s', configurationName => {
         /platform :ios, '(.*)'/g,
       );
 
-      expect(Number(expand(targetName, '$(IPHONEOS_DEPLOYMENT_TARGET)'))).toBe(
-        Number(podfileVersion),
-      );
+      expect(
+        Number(
+          expandTargetSettings(targetName, '$(IPHONEOS_DEPLOYMENT_TARGET)'),
+        ),
+      ).toBe(Number(podfileVersion));
     });
 
     test('is entitled to the shared App Group', () => {
       const groups = entitlements['com.apple.security.application-groups'];
 
-      expect(groups.map(group => expand(targetName, group))).toEqual([
-        `group.${appBundleId}`,
-      ]);
+      expect(
+        groups.map(group => expandTargetSettings(targetName, group)),
+      ).toEqual([`group.${appBundleId}`]);
     });
 
     test('names that App Group under the key that Swift reads', () => {
@@ -76,7 +86,9 @@ describe.each(['Debug', 'Release'])('%s', configurationName => {
         'appGroupInfoKey',
       );
 
-      expect(expand(targetName, info[key])).toBe(`group.${appBundleId}`);
+      expect(expandTargetSettings(targetName, info[key])).toBe(
+        `group.${appBundleId}`,
+      );
     });
   });
 });

@@ -1,5 +1,5 @@
-import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
+import { announceMessage } from './announceMessage';
 
 export interface ToastOptions {
   title: string;
@@ -21,9 +21,7 @@ export function showToast(options: ToastOptions): void {
     props: options,
     visibilityTime: onUndo || isError ? EXTENDED_VISIBLE_MS : VISIBLE_MS,
   });
-  AccessibilityInfo.announceForAccessibility(
-    detail ? `${title}. ${detail}` : title,
-  );
+  announceMessage(detail ? `${title}. ${detail}` : title);
 }
 
 export function hideToast(): void {
