@@ -31,7 +31,7 @@ const getItemKey = (item: ListItem) =>
   isSection(item) ? `section:${item.name}` : item.id;
 
 /** The number of screens of rows that stay mounted. */
-const WINDOW_SIZE = 4;
+const WINDOW_SIZE = 3;
 
 function formatRowTime(todo: Todo, time: TimeContext): string {
   if (todo.doneAt !== null) {
