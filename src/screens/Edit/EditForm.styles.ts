@@ -2,7 +2,6 @@ import { StyleSheet } from 'react-native';
 import { SPACING } from '../../theme/metrics';
 
 export const styles = StyleSheet.create({
-  container: { flex: 1 },
   textField: { paddingVertical: SPACING.md },
   panel: { paddingBottom: SPACING.md },
   actions: {

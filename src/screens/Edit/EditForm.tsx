@@ -7,12 +7,11 @@ import { useState, type ComponentProps, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Group } from '../../components/Group';
-import { KeyboardAvoider } from '../../components/KeyboardAvoider';
 import { LinkRow } from '../../components/Row';
 import { ScrollScreen } from '../../components/Screen';
 import { CalendarField } from '../../components/TodoForm/CalendarField';
 import { DueTimeField } from '../../components/TodoForm/DueTimeField';
-import { DiscardDialog } from '../../components/TodoForm/DiscardDialog';
+import { FormFrame } from '../../components/TodoForm/FormFrame';
 import { SaveFailureNotice } from '../../components/TodoForm/SaveFailureNotice';
 import { RealertOptions } from '../../components/TodoForm/RealertOptions';
 import { RepeatOptions } from '../../components/TodoForm/RepeatOptions';
@@ -63,92 +62,81 @@ export function EditForm({ todo, header }: { todo: Todo; header: ReactNode }) {
   );
 
   return (
-    <>
-      <KeyboardAvoider>
-        <View
-          aria-hidden={exit.isConfirming}
-          collapsable={false}
-          style={styles.container}
-        >
-          <ScrollScreen header={header} footer={footer}>
-            <Group>
-              <View style={styles.textField}>
-                <TodoTextField
-                  text={fields.text}
-                  maxHeight={MAX_TEXT_HEIGHT}
-                  onChangeText={text => form.changeFields({ text })}
-                />
-              </View>
-            </Group>
-            <Group label="When">
-              <View style={styles.panel}>
-                <DueTimeField
-                  form={form}
-                  dueAtMs={dueAtMs}
-                  isDone={isDone}
-                  details={[
-                    todo.snoozeCount > 0 &&
-                      `Snoozed ${formatCount(todo.snoozeCount, 'time')}`,
-                  ]}
-                />
-              </View>
-            </Group>
-            <Group>
-              {!isDone && (
-                <ExpandableRow
-                  icon={Repeat}
-                  title="Repeat"
-                  value={repeatRule ? formatRepeat(repeatRule) : 'Never'}
-                >
-                  <RepeatOptions
-                    rule={repeatRule}
-                    dueAtMs={dueAtMs}
-                    onChange={rule => form.changeFields({ repeatRule: rule })}
-                  />
-                </ExpandableRow>
-              )}
-              {!isDone && (
-                <ExpandableRow
-                  icon={BellRing}
-                  title="Alert again"
-                  value={formatRealertInterval(realertIntervalMinutes)}
-                >
-                  <RealertOptions
-                    intervalMinutes={realertIntervalMinutes}
-                    onChange={minutes =>
-                      form.changeFields({ realertIntervalMinutes: minutes })
-                    }
-                  />
-                </ExpandableRow>
-              )}
-              <CalendarField
-                isOn={fields.writeToCalendar}
-                onChange={writeToCalendar =>
-                  form.changeFields({ writeToCalendar })
+    <FormFrame exit={exit}>
+      <ScrollScreen header={header} footer={footer}>
+        <Group>
+          <View style={styles.textField}>
+            <TodoTextField
+              text={fields.text}
+              maxHeight={MAX_TEXT_HEIGHT}
+              onChangeText={text => form.changeFields({ text })}
+            />
+          </View>
+        </Group>
+        <Group label="When">
+          <View style={styles.panel}>
+            <DueTimeField
+              form={form}
+              dueAtMs={dueAtMs}
+              isDone={isDone}
+              details={[
+                todo.snoozeCount > 0 &&
+                  `Snoozed ${formatCount(todo.snoozeCount, 'time')}`,
+              ]}
+            />
+          </View>
+        </Group>
+        <Group>
+          {!isDone && (
+            <ExpandableRow
+              icon={Repeat}
+              title="Repeat"
+              value={repeatRule ? formatRepeat(repeatRule) : 'Never'}
+            >
+              <RepeatOptions
+                rule={repeatRule}
+                dueAtMs={dueAtMs}
+                onChange={rule => form.changeFields({ repeatRule: rule })}
+              />
+            </ExpandableRow>
+          )}
+          {!isDone && (
+            <ExpandableRow
+              icon={BellRing}
+              title="Alert again"
+              value={formatRealertInterval(realertIntervalMinutes)}
+            >
+              <RealertOptions
+                intervalMinutes={realertIntervalMinutes}
+                onChange={minutes =>
+                  form.changeFields({ realertIntervalMinutes: minutes })
                 }
               />
-            </Group>
-            <View style={styles.actions}>
-              <Button
-                label={isDone ? 'Reopen' : 'Mark done'}
-                icon={isDone ? RotateCcw : Check}
-                variant="tinted"
-                onPress={toggleStatus}
-                isDisabled={isTextInvalid}
-                style={styles.action}
-              />
-              <Button
-                label="Delete"
-                icon={Trash}
-                variant="dangerOutline"
-                onPress={deleteTodo}
-                style={styles.action}
-              />
-            </View>
-          </ScrollScreen>
+            </ExpandableRow>
+          )}
+          <CalendarField
+            isOn={fields.writeToCalendar}
+            onChange={writeToCalendar => form.changeFields({ writeToCalendar })}
+          />
+        </Group>
+        <View style={styles.actions}>
+          <Button
+            label={isDone ? 'Reopen' : 'Mark done'}
+            icon={isDone ? RotateCcw : Check}
+            variant="tinted"
+            onPress={toggleStatus}
+            isDisabled={isTextInvalid}
+            style={styles.action}
+          />
+          <Button
+            label="Delete"
+            icon={Trash}
+            variant="dangerOutline"
+            onPress={deleteTodo}
+            style={styles.action}
+          />
         </View>
-      </KeyboardAvoider>
-      <DiscardDialog exit={exit} />
-    </>
+      </ScrollScreen>
+    </FormFrame>
   );
 }

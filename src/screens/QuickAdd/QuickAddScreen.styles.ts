@@ -2,7 +2,6 @@ import { createStylesHook } from '../../theme/createStylesHook';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme/metrics';
 
 export const useStyles = createStylesHook(colors => ({
-  container: { flex: 1 },
   phraseChip: {
     alignSelf: 'flex-start',
     maxWidth: '100%',

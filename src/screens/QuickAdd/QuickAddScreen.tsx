@@ -4,11 +4,10 @@ import { Keyboard, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { GroupLabel } from '../../components/Group';
-import { KeyboardAvoider } from '../../components/KeyboardAvoider';
 import { Sheet } from '../../components/Sheet';
 import { CalendarField } from '../../components/TodoForm/CalendarField';
 import { DueTimeField } from '../../components/TodoForm/DueTimeField';
-import { DiscardDialog } from '../../components/TodoForm/DiscardDialog';
+import { FormFrame } from '../../components/TodoForm/FormFrame';
 import { SaveFailureNotice } from '../../components/TodoForm/SaveFailureNotice';
 import { RealertOptions } from '../../components/TodoForm/RealertOptions';
 import { RepeatOptions } from '../../components/TodoForm/RepeatOptions';
@@ -75,70 +74,52 @@ export function QuickAddScreen({ route }: RootScreenProps<'QuickAdd'>) {
   );
 
   return (
-    <>
-      <KeyboardAvoider>
-        <View
-          aria-hidden={exit.isConfirming}
-          collapsable={false}
-          style={styles.container}
-        >
-          <Sheet
-            title="Quick Add"
-            isTitleHidden
-            footer={footer}
-            onDismiss={close}
-          >
-            <TodoTextField
-              key={textFieldKey}
-              text={text}
-              onChangeText={newText => form.changeFields({ text: newText })}
-              shouldFocus
-              maxHeight={MAX_TEXT_HEIGHT}
-            />
-            {phrase && (
-              <TimePhraseChip phrase={phrase} onDismiss={dismissPhrase} />
-            )}
-            <DueTimeField
-              form={form}
-              dueAtMs={dueAtMs}
-              details={[
-                repeatRule && formatRepeat(repeatRule),
-                realertIntervalMinutes !== null && 'Alerts until done',
-              ]}
-              accessory={optionsButton}
-              onTimeChosen={keepTypedRepeat}
-            />
-            {areOptionsOpen && (
-              <View style={styles.options}>
-                <View>
-                  <GroupLabel>Repeat</GroupLabel>
-                  <RepeatOptions
-                    rule={repeatRule}
-                    dueAtMs={dueAtMs}
-                    onChange={rule => form.changeFields({ repeatRule: rule })}
-                  />
-                </View>
-                <View>
-                  <GroupLabel>Alert again until done</GroupLabel>
-                  <RealertOptions
-                    intervalMinutes={realertIntervalMinutes}
-                    onChange={minutes =>
-                      form.changeFields({ realertIntervalMinutes: minutes })
-                    }
-                  />
-                </View>
-              </View>
-            )}
-            <CalendarField
-              isOn={fields.writeToCalendar}
-              onChange={writeToCalendar =>
-                form.changeFields({ writeToCalendar })
-              }
-            />
-          </Sheet>
-        </View>
-      </KeyboardAvoider>
-      <DiscardDialog exit={exit} />
-    </>
+    <FormFrame exit={exit}>
+      <Sheet title="Quick Add" isTitleHidden footer={footer} onDismiss={close}>
+        <TodoTextField
+          key={textFieldKey}
+          text={text}
+          onChangeText={newText => form.changeFields({ text: newText })}
+          shouldFocus
+          maxHeight={MAX_TEXT_HEIGHT}
+        />
+        {phrase && <TimePhraseChip phrase={phrase} onDismiss={dismissPhrase} />}
+        <DueTimeField
+          form={form}
+          dueAtMs={dueAtMs}
+          details={[
+            repeatRule && formatRepeat(repeatRule),
+            realertIntervalMinutes !== null && 'Alerts until done',
+          ]}
+          accessory={optionsButton}
+          onTimeChosen={keepTypedRepeat}
+        />
+        {areOptionsOpen && (
+          <View style={styles.options}>
+            <View>
+              <GroupLabel>Repeat</GroupLabel>
+              <RepeatOptions
+                rule={repeatRule}
+                dueAtMs={dueAtMs}
+                onChange={rule => form.changeFields({ repeatRule: rule })}
+              />
+            </View>
+            <View>
+              <GroupLabel>Alert again until done</GroupLabel>
+              <RealertOptions
+                intervalMinutes={realertIntervalMinutes}
+                onChange={minutes =>
+                  form.changeFields({ realertIntervalMinutes: minutes })
+                }
+              />
+            </View>
+          </View>
+        )}
+        <CalendarField
+          isOn={fields.writeToCalendar}
+          onChange={writeToCalendar => form.changeFields({ writeToCalendar })}
+        />
+      </Sheet>
+    </FormFrame>
   );
 }
