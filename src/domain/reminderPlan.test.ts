@@ -60,9 +60,11 @@ describe('next occurrences', () => {
   test('the id is the to-do id and the time', () => {
     const reminders = planReminders([buildDailyTodo('15:00')], time);
 
-    expect(reminders.slice(0, 2).map(({ id }) => id)).toEqual([
+    expect(reminders.map(({ id }) => id)).toEqual([
       'todo-1',
-      `todo-1:${parseLocalTime('2027-01-14 15:00')}`,
+      ...[14, 15, 16, 17, 18, 19].map(
+        day => `todo-1:${parseLocalTime(`2027-01-${day} 15:00`)}`,
+      ),
     ]);
   });
 

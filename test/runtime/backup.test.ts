@@ -62,9 +62,9 @@ describe('import', () => {
     await importFile({ app, phone }, file);
 
     expect(app.getLists()).toEqual({ open: [open], done: [done] });
-    expect(app.listPendingTimes().slice(0, 2)).toEqual([
+    expect(app.listPendingTimes()).toEqual([
       '15:00',
-      '2027-01-14 15:00',
+      ...[14, 15, 16, 17, 18, 19].map(day => `2027-01-${day} 15:00`),
     ]);
     expect(app.getState().settings.values.accent).toBe('pink');
   });

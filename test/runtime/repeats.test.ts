@@ -166,15 +166,17 @@ describe('notifications', () => {
   });
 });
 
-test('after travel, the current occurrence keeps its instant and the next its wall time', async () => {
+test('after travel, the current occurrence keeps its instant and later ones their wall time', async () => {
   const { phone } = await startWithDailyTodo();
 
   phone.setTimeZone('America/Chicago');
   await flushPromises();
 
-  expect(phone.state.pendingReminders.slice(0, 2)).toMatchObject([
+  expect(phone.state.pendingReminders).toMatchObject([
     { dueAt: Date.parse('2027-01-13T09:00-05:00') },
-    { dueAt: Date.parse('2027-01-14T09:00-06:00') },
+    ...[14, 15, 16, 17, 18, 19].map(day => ({
+      dueAt: Date.parse(`2027-01-${day}T09:00-06:00`),
+    })),
   ]);
 });
 

@@ -79,9 +79,9 @@ test('Undo of a completed occurrence also removes its record under Done', async 
     open: [{ ...todo, updatedAt: toInstant('14:00') }],
     done: [],
   });
-  expect(app.listPendingTimes().slice(0, 2)).toEqual([
+  expect(app.listPendingTimes()).toEqual([
     '15:00',
-    '2027-01-14 15:00',
+    ...[14, 15, 16, 17, 18, 19].map(day => `2027-01-${day} 15:00`),
   ]);
 });
 
