@@ -14,6 +14,10 @@ const MAX_SPARE_OCCURRENCE_COUNT = 5;
 /** Few to-dos share the follow-up slots, so that each gets a useful series. */
 const MAX_FOLLOWED_TODO_COUNT = 5;
 
+export function hasExtraReminders(todo: Todo): boolean {
+  return todo.repeat !== null || todo.realertIntervalMinutes !== null;
+}
+
 /** Lists the `count` occurrences that follow both the current one and now. */
 function listOccurrenceSlots(
   todo: Todo,
@@ -103,14 +107,14 @@ function pickFollowedTodos(todos: Todo[], time: TimeContext): Todo[] {
 
 /** Keeps repeats ringing through several ignored occurrences, since iOS may not run the app in between. */
 function listSpareOccurrenceSlots(
-  repeatingTodos: Todo[],
+  nextSlots: ReminderSlot[],
   count: number,
   time: TimeContext,
 ): ReminderSlot[] {
   const countPerTodo = Math.min(MAX_SPARE_OCCURRENCE_COUNT, count);
   return takeSoonest(
-    repeatingTodos.flatMap(todo =>
-      listOccurrenceSlots(todo, 1 + countPerTodo, time).slice(1),
+    nextSlots.flatMap(({ todo, firesAtMs }) =>
+      listOccurrenceSlots(todo, countPerTodo, { ...time, nowMs: firesAtMs }),
     ),
     count,
   );
@@ -124,9 +128,7 @@ export function planExtraSlots(
   openTodos: Todo[],
   time: TimeContext,
 ): ReminderSlot[] {
-  const todos = openTodos.filter(
-    todo => todo.repeat || todo.realertIntervalMinutes,
-  );
+  const todos = openTodos.filter(hasExtraReminders);
   const nextSlots = takeSoonest(
     todos.flatMap(todo => listOccurrenceSlots(todo, 1, time)),
     MAX_EXTRA_COUNT,
@@ -138,7 +140,7 @@ export function planExtraSlots(
     time,
   );
   const spareSlots = listSpareOccurrenceSlots(
-    nextSlots.map(slot => slot.todo),
+    nextSlots,
     freeCount - followUpSlots.length,
     time,
   );

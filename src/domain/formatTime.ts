@@ -40,7 +40,7 @@ export function formatClockTime(
   epochMs: number,
   { zone, is24Hour }: TimeContext,
 ): string {
-  // Each save formats over a hundred times, which dayjs does ten times slower.
+  // Each sync formats every reminder and widget label, so this avoids dayjs's template parsing.
   const wallTime = new Date(toWallTime(epochMs, zone));
   const hour = wallTime.getUTCHours();
   const minutes = String(wallTime.getUTCMinutes()).padStart(2, '0');

@@ -13,7 +13,7 @@ export interface PhoneQuery<T> {
 
 /**
  * Reads state that the phone owns. While the screen is focused it reads again
- * whenever the clock is read, which each tick, change and foreground causes.
+ * on each clock tick, on foreground and when a permission changes.
  * `createThunk` must be a stable function.
  */
 export function usePhoneQuery<T>(

@@ -9,12 +9,6 @@ import type { Unsubscribe } from './Unsubscribe';
 const RETRY_REPLY =
   "Jotbell couldn't save that yet. It will try again when you open the app.";
 
-export interface QueuedCommand {
-  todoId: string;
-  /** The command is stored, and only its acknowledgement is outstanding. */
-  isApplied: boolean;
-}
-
 /** Routes the native command queue to `onAction` and `onVoiceRequest`. */
 export interface CommandDispatcher {
   onAction(handler: ReminderActionHandler): Unsubscribe;
@@ -28,7 +22,8 @@ export interface CommandDispatcher {
   dispatchCommands(beforeAcknowledge: () => Promise<void>): Promise<void>;
   /** Opening a to-do changes nothing, so it bypasses the queue. */
   dispatchOpenAction(todoId: string): void;
-  listQueuedCommands(): Promise<QueuedCommand[]>;
+  /** Lists the ids of the to-dos whose queued command is not yet stored. */
+  listUnappliedTodoIds(): Promise<string[]>;
 }
 
 export function createCommandDispatcher(
@@ -109,14 +104,14 @@ export function createCommandDispatcher(
     dispatchOpenAction(todoId) {
       void actionHandler?.({ action: 'open', todoId });
     },
-    async listQueuedCommands() {
+    async listUnappliedTodoIds() {
       const commands = await readCommands();
       return commands
         .filter(command => command.type !== 'refresh')
-        .map(command => ({
-          todoId: command.type === 'voice' ? command.commandId : command.todoId,
-          isApplied: repliesByCommandId.has(command.commandId),
-        }));
+        .filter(command => !repliesByCommandId.has(command.commandId))
+        .map(command =>
+          command.type === 'voice' ? command.commandId : command.todoId,
+        );
     },
   };
 }

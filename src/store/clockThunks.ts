@@ -1,4 +1,5 @@
 import { floorToMinute } from '../domain/durations';
+import { hasExtraReminders } from '../domain/extraReminders';
 import type { TimeContext } from '../domain/localTime';
 import { countDueBy } from '../domain/todoLists';
 import type { Clock } from '../services/Clock';
@@ -41,10 +42,8 @@ export function tickClock(): AppThunk<void> {
     dispatch(refreshClock());
     const { open } = selectTodoLists(getState());
     const dueCount = countDueBy(open, getState().system.clock.nowMs);
-    const hasExtraReminders = open
-      .slice(0, dueCount)
-      .some(todo => todo.repeat || todo.realertIntervalMinutes);
-    if (hasExtraReminders || dueCount !== countDueBy(open, previousMs)) {
+    const isAlerting = open.slice(0, dueCount).some(hasExtraReminders);
+    if (isAlerting || dueCount !== countDueBy(open, previousMs)) {
       void runSync();
     }
   };

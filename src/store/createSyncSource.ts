@@ -20,7 +20,7 @@ export function createSyncSource(
     getRecord: repository.getRecord,
     isUnreadable: id => repository.isUnreadable(id),
     listUnsyncedRecords: () => repository.listUnsyncedRecords(),
-    listQueuedCommands: () => commandDispatcher.listQueuedCommands(),
+    listUnappliedTodoIds: () => commandDispatcher.listUnappliedTodoIds(),
     async updateEventFields(id, fields) {
       const [change] = await repository.writeRecords(() => {
         const record = repository.getRecord(id);

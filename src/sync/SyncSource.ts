@@ -2,7 +2,6 @@ import type { CalendarProblem } from '../domain/calendar';
 import type { TimeContext } from '../domain/localTime';
 import type { Settings } from '../domain/settings';
 import type { Todo, TodoRecord } from '../domain/todo';
-import type { QueuedCommand } from '../services/createCommandDispatcher';
 
 export type EventFields = Partial<
   Pick<
@@ -20,7 +19,7 @@ export interface SyncSource {
   getRecord(id: string): TodoRecord | undefined;
   isUnreadable(id: string): boolean;
   listUnsyncedRecords(): TodoRecord[];
-  listQueuedCommands(): Promise<QueuedCommand[]>;
+  listUnappliedTodoIds(): Promise<string[]>;
   /** Resolves to the updated to-do, or undefined if it was deleted. */
   updateEventFields(id: string, fields: EventFields): Promise<Todo | undefined>;
   removeTombstones(ids: string[]): Promise<void>;

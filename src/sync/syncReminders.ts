@@ -47,13 +47,13 @@ export async function syncReminders({
   // The order matters. Native code queues a snooze before it schedules it, and
   // a reminder that fires after `time` is read must already be in `pending`.
   const pending = await awaitCall(scheduler.pending());
-  const commands = await source.listQueuedCommands();
+  const unappliedTodoIds = await source.listUnappliedTodoIds();
   const time = source.getTime();
 
   const isProtected = ({ todoId }: Reminder) =>
     todoId === TEST_REMINDER_ID ||
     source.isUnreadable(todoId) ||
-    commands.some(command => command.todoId === todoId && !command.isApplied);
+    unappliedTodoIds.includes(todoId);
   const isCurrent = ({ todoId, scheduledDueAt }: Reminder) =>
     findRemindedTodo(source.getRecord(todoId), scheduledDueAt, time.zone) !==
     null;

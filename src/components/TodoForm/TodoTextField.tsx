@@ -17,7 +17,7 @@ import { useStyles } from './TodoTextField.styles';
 const COUNTER_THRESHOLD = 450;
 
 interface TodoTextFieldProps {
-  /** Only the value at mount reaches the input. Change the `key` to replace it. */
+  /** The input is uncontrolled. Change the `key` to replace its text. */
   text: string;
   onChangeText: (text: string) => void;
   shouldFocus?: boolean;

@@ -16,11 +16,12 @@ export function useEditForm(todo: Todo) {
   const actions = useTodoActions();
   const getSavedMessage = useSavedMessage();
   const form = useTodoForm();
+  const storedFields = getTodoFields(todo);
   // Untouched fields follow the stored to-do, which a notification can change.
-  const fields = { ...getTodoFields(todo), ...form.changes };
+  const fields = { ...storedFields, ...form.changes };
   const hasChanges = !shallowEqual(
     { ...fields, text: fields.text.trim() },
-    getTodoFields(todo),
+    storedFields,
   );
   const exit = useFormExit(form, hasChanges);
 
